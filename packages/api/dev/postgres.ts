@@ -1,0 +1,43 @@
+import { randomBytes } from 'node:crypto';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+export const DEV_DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://localhost:5432/whistlebook_dev';
+
+// Like psql, connect as the operating system's user if the address names none. Child processes inherit this.
+process.env.PGUSER ??= userInfo().username;
+
+export interface TemporaryDatabase {
+    name: string;
+    url: string;
+    drop(): Promise<void>;
+}
+
+/** The address of the database `name` on the same server as DEV_DATABASE_URL. */
+export function getDatabaseUrl(name: string): string {
+    const url = new URL(DEV_DATABASE_URL);
+    url.pathname = `/${name}`;
+    return url.toString();
+}
+
+export async function runAdminQuery(text: string, values?: unknown[]): Promise<pg.QueryResult> {
+    const client = new pg.Client(getDatabaseUrl('postgres'));
+    await client.connect();
+    try {
+        return await client.query(text, values);
+    } finally {
+        await client.end();
+    }
+}
+
+export async function createTemporaryDatabase(templateName = 'template1'): Promise<TemporaryDatabase> {
+    const name = `whistlebook_tmp_${randomBytes(6).toString('hex')}`;
+    await runAdminQuery(`CREATE DATABASE ${name} TEMPLATE ${pg.escapeIdentifier(templateName)}`);
+    return {
+        name,
+        url: getDatabaseUrl(name),
+        drop: async () => {
+            await runAdminQuery(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+        },
+    };
+}

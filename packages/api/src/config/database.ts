@@ -1,0 +1,27 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { DB } from '../db/schema.generated.js';
+
+/** A connection pool or an open transaction. */
+export type Database = Kysely<DB>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+// By default pg parses a date in the process's time zone and returns a bigint as a string.
+pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+    const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+    const logConnectionError = (error: Error): void => logger.warn({ err: error }, 'PostgreSQL connection failed');
+    // An 'error' event without a listener would end the process when PostgreSQL restarts.
+    pool.on('error', logConnectionError);
+    pool.on('connect', (client) => client.on('error', logConnectionError));
+    return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+    return new Kysely<DB>({ dialect: new PostgresDialect({ pool }) });
+}

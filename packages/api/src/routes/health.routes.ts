@@ -1,0 +1,19 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { publicAccess } from '../middleware/access.js';
+import { defineRoute } from './defineRoute.js';
+
+export const healthRoutes = [
+    defineRoute({
+        method: 'get',
+        path: '/health',
+        operationId: 'getHealth',
+        summary: 'Answers 200 while the database answers, otherwise 503',
+        access: publicAccess,
+        response: z.object({ status: z.literal('ok') }),
+        handle: async ({ context }) => {
+            await sql`SELECT 1`.execute(context.db);
+            return { status: 'ok' as const };
+        },
+    }),
+];

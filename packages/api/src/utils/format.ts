@@ -1,0 +1,37 @@
+import { toZonedTime } from './time.js';
+
+/** "Apr 17" */
+export function formatShortDate(instant: Date, timezone: string): string {
+    return toZonedTime(instant, timezone).toFormat('MMM d');
+}
+
+/** "11:00 AM" */
+export function formatTime(instant: Date, timezone: string): string {
+    return toZonedTime(instant, timezone).toFormat('h:mm a');
+}
+
+/** "Sat, Apr 17, 11:00 AM" */
+export function formatDateTime(instant: Date, timezone: string): string {
+    return toZonedTime(instant, timezone).toFormat('EEE, MMM d, h:mm a');
+}
+
+/** The number of decimal digits in the minor unit of `currency`: 2 for USD, 0 for JPY. */
+export function getCurrencyDigits(currency: string): number {
+    return new Intl.NumberFormat('en-US', { style: 'currency', currency }).resolvedOptions().maximumFractionDigits ?? 2;
+}
+
+/** "$45.00" for 4500 USD, "¥4,500" for 4500 JPY. */
+export function formatMoney(amountCents: number, currency: string): string {
+    const majorUnits = amountCents / 10 ** getCurrencyDigits(currency);
+    return new Intl.NumberFormat('en-US', { style: 'currency', currency }).format(majorUnits);
+}
+
+/** "1 game", "12 games" */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+    return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
+/** "Riverside Park, Field 1" */
+export function formatVenue(game: { venue_name: string; playing_field_name: string | null }): string {
+    return [game.venue_name, game.playing_field_name].filter(Boolean).join(', ') || 'Venue to be announced';
+}

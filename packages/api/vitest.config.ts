@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+    test: {
+        include: ['test/**/*.test.ts'],
+        globalSetup: 'test/support/globalSetup.ts',
+        testTimeout: 60_000,
+        hookTimeout: 60_000,
+        // Each test file opens its own connection pool; this keeps the total under PostgreSQL's default of 100.
+        maxWorkers: 3,
+    },
+});
