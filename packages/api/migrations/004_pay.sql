@@ -14,6 +14,8 @@ CREATE TABLE pay_stubs (
     gross_cents bigint NOT NULL CHECK (gross_cents >= 0),
     deductions_cents bigint NOT NULL CHECK (deductions_cents >= 0),
     net_cents bigint NOT NULL CHECK (net_cents = gross_cents - deductions_cents),
+    -- The number of base lines.
+    game_count integer NOT NULL DEFAULT 0,
     -- The names and currency with which the stub was issued.
     official_name text NOT NULL,
     organization_name text NOT NULL,
@@ -39,15 +41,22 @@ CREATE TABLE pay_lines (
     kind pay_line_kind NOT NULL,
     label text NOT NULL CHECK (label <> ''),
     amount_cents amount_cents NOT NULL CHECK (amount_cents > 0),
+    -- The game's local date and the role, as issued. NULL without assignment_id.
+    game_date date,
+    role_name text,
     FOREIGN KEY (stub_id, stub_status) REFERENCES pay_stubs (id, status) ON UPDATE CASCADE ON DELETE CASCADE,
     UNIQUE (stub_id, line_index),
-    CHECK (kind <> 'base' OR assignment_id IS NOT NULL)
+    CHECK (kind <> 'base' OR assignment_id IS NOT NULL),
+    CHECK (kind <> 'deduction' OR assignment_id IS NULL)
 );
 
 CREATE UNIQUE INDEX pay_lines_one_issued_per_assignment ON pay_lines (assignment_id) WHERE stub_status = 'issued';
 CREATE INDEX pay_lines_assignment ON pay_lines (assignment_id) WHERE assignment_id IS NOT NULL;
 
 ALTER TABLE assignments ADD FOREIGN KEY (paid_stub_id) REFERENCES pay_stubs;
+-- Without it, deleting a draft scans assignments to check the foreign key.
+CREATE INDEX assignments_paid_stub ON assignments (paid_stub_id) WHERE paid_stub_id IS NOT NULL;
+CREATE INDEX assignments_unconfirmed ON assignments (org_id, starts_at, id) WHERE status = 'pending' AND worked;
 
 CREATE FUNCTION reject_issued_stub_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -63,3 +72,6 @@ CREATE TRIGGER issued_line_not_inserted BEFORE INSERT ON pay_lines
     FOR EACH ROW WHEN (NEW.stub_status = 'issued') EXECUTE FUNCTION reject_issued_stub_change();
 CREATE TRIGGER line_not_moved_to_issued_stub BEFORE UPDATE OF stub_id ON pay_lines
     FOR EACH ROW WHEN (NEW.stub_status = 'issued' AND NEW.stub_id <> OLD.stub_id) EXECUTE FUNCTION reject_issued_stub_change();
+-- TRUNCATE fires no row triggers. The foreign key makes a TRUNCATE of pay_stubs include pay_lines.
+CREATE TRIGGER lines_not_truncated BEFORE TRUNCATE ON pay_lines
+    FOR EACH STATEMENT EXECUTE FUNCTION reject_issued_stub_change();
