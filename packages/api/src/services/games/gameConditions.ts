@@ -1,0 +1,33 @@
+import { type RawBuilder, sql } from 'kysely';
+import { addMilliseconds, HOUR_MS } from '../../utils/time.js';
+
+const RED_FLAG_WINDOW_MS = 48 * HOUR_MS;
+
+// The conditions below are for a query that includes `games`.
+
+/** The number of declined and unfilled slots. A completed game has nothing left to fill. */
+export const openSlotCount = sql<number>`(
+    SELECT count(*) FROM assignments
+    WHERE assignments.game_id = games.id AND assignments.status IN ('unfilled', 'declined')
+        AND assignments.game_status = 'scheduled'
+)`;
+
+export const hasOpenSlots = sql<boolean>`(${openSlotCount} > 0)`;
+
+/** The red flag: the game has open slots, starts within 48 hours and has not ended. */
+export function isFlagged(now: Date): RawBuilder<boolean> {
+    const latestStart = addMilliseconds(now, RED_FLAG_WINDOW_MS);
+    return sql<boolean>`(games.ends_at > ${now} AND games.starts_at <= ${latestStart} AND ${hasOpenSlots})`;
+}
+
+export function needsCompletion(now: Date): RawBuilder<boolean> {
+    return sql<boolean>`(games.status = 'scheduled' AND games.ends_at <= ${now})`;
+}
+
+export function isAtVenue(venueName: string): RawBuilder<boolean> {
+    return sql<boolean>`lower(games.venue_name) = lower(${venueName})`;
+}
+
+export function isInLeague(leagueEvent: string): RawBuilder<boolean> {
+    return sql<boolean>`lower(games.league_event) = lower(${leagueEvent})`;
+}

@@ -1,0 +1,40 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { NotificationEvent } from '../notifications/events.js';
+import type { SlotRow, StoredGame } from './storedGame.js';
+
+export interface PlannedEvent {
+    userId: string;
+    event: Extract<NotificationEvent, { assignment_id: string }>;
+}
+
+/** The outcome of a change to one game, computed in memory. `savePlans` stores the difference from `previous`. */
+export interface GamePlan {
+    /** Null for a new game. */
+    previous: StoredGame | null;
+    game: StoredGame;
+    /** The rows that stop being current. */
+    retiredRows: SlotRow[];
+    events: PlannedEvent[];
+}
+
+export function hasChanges(plan: GamePlan): boolean {
+    return !isDeepStrictEqual(plan.previous, plan.game);
+}
+
+export function findPreviousRow(plan: GamePlan, assignmentId: string): SlotRow | undefined {
+    return plan.previous?.assignments.find((row) => row.id === assignmentId);
+}
+
+/** The rows to insert or update. */
+export function getChangedRows(plan: GamePlan): SlotRow[] {
+    const changedRows = plan.game.assignments.filter((row) => !isDeepStrictEqual(row, findPreviousRow(plan, row.id)));
+    return [...plan.retiredRows, ...changedRows];
+}
+
+/** Returns the event for the official of `row`, or no event if the slot is unfilled. */
+export function createRowEvents(
+    row: SlotRow,
+    type: 'assigned' | 'unassigned' | 'game_canceled' | 'confirmation_requested'
+): PlannedEvent[] {
+    return row.user_id ? [{ userId: row.user_id, event: { type, assignment_id: row.id } }] : [];
+}
