@@ -2,6 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
 import pg from 'pg';
 
+const DATABASE_MISSING_CODE = '3D000';
+
 export const DEV_DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://localhost:5432/whistlebook_dev';
 
 // Like psql, connect as the operating system's user if the address names none. Child processes inherit this.
@@ -40,4 +42,17 @@ export async function createTemporaryDatabase(templateName = 'template1'): Promi
             await runAdminQuery(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
         },
     };
+}
+
+/** Creates the database of DEV_DATABASE_URL unless it exists. */
+export async function createDevDatabaseIfMissing(): Promise<void> {
+    const client = new pg.Client(DEV_DATABASE_URL);
+    try {
+        await client.connect();
+    } catch (error) {
+        if (!(error instanceof pg.DatabaseError && error.code === DATABASE_MISSING_CODE)) throw error;
+        await runAdminQuery(`CREATE DATABASE ${pg.escapeIdentifier(client.database ?? '')}`);
+    } finally {
+        await client.end();
+    }
 }

@@ -7,14 +7,24 @@ import type { DB } from '../db/schema.generated.js';
 export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DEFAULT_POOL_SIZE = 10;
 
 // By default pg parses a date in the process's time zone and returns a bigint as a string.
 pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
-    const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+export function getConnectionOptions(databaseUrl: string): pg.ClientConfig {
+    return {
+        connectionString: databaseUrl,
+        connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+        keepAlive: true,
+        keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+    };
+}
+
+export function createPool(databaseUrl: string, logger: Logger, maxConnectionCount = DEFAULT_POOL_SIZE): pg.Pool {
+    const pool = new pg.Pool({ ...getConnectionOptions(databaseUrl), max: maxConnectionCount });
     const logConnectionError = (error: Error): void => logger.warn({ err: error }, 'PostgreSQL connection failed');
     // An 'error' event without a listener would end the process when PostgreSQL restarts.
     pool.on('error', logConnectionError);

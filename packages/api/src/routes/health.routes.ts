@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { publicAccess } from '../middleware/access.js';
+import { createUnavailableError } from '../middleware/errorHandler.js';
 import { defineRoute } from './defineRoute.js';
 
 export const healthRoutes = [
@@ -12,7 +13,12 @@ export const healthRoutes = [
         access: publicAccess,
         response: z.object({ status: z.literal('ok') }),
         handle: async ({ context }) => {
-            await sql`SELECT 1`.execute(context.db);
+            try {
+                await sql`SELECT 1`.execute(context.db);
+            } catch (error) {
+                context.logger.warn({ err: error }, 'Health check failed');
+                throw createUnavailableError();
+            }
             return { status: 'ok' as const };
         },
     }),

@@ -35,3 +35,5 @@ export function getStartOfDay(date: string, timezone: string): Date {
 export function getDateRange(startDate: string, endDate: string, timezone: string): TimeRange {
     return { start: getStartOfDay(startDate, timezone), end: getStartOfDay(addDays(endDate, 1), timezone) };
 }
+
+export const systemClock = { now: (): Date => new Date() };

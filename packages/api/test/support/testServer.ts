@@ -5,6 +5,7 @@ import { pino } from 'pino';
 import supertest from 'supertest';
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { MemoryMailer, MemoryPushService } from '../../dev/memoryServices.js';
+import { plainHttpPolicy } from '../../dev/plainHttp.js';
 import { createTemporaryDatabase, type TemporaryDatabase } from '../../dev/postgres.js';
 import { createApp } from '../../src/app.js';
 import { createDatabase, createPool } from '../../src/config/database.js';
@@ -54,7 +55,7 @@ export class TestServer {
             authSecret: 'test-secret-of-at-least-32-characters',
             publicUrl: 'https://whistlebook.test',
         };
-        this.httpServer = createServer(createApp(this.context)).listen(0, '127.0.0.1');
+        this.httpServer = createServer(createApp(this.context, plainHttpPolicy)).listen(0, '127.0.0.1');
         await once(this.httpServer, 'listening');
     }
 

@@ -99,7 +99,7 @@ function createCodeInvalidError(attemptsLeft: number): ApiError {
     return new ApiError('code_invalid', message, { attempts_left: attemptsLeft, fields: [{ field: 'code', message }] });
 }
 
-async function signInUser(db: Database, email: string, now: Date): Promise<SignIn> {
+export async function signInUser(db: Database, email: string, now: Date): Promise<SignIn> {
     const user = await db
         .insertInto('users')
         .values({ email, created_at: now })

@@ -12,7 +12,8 @@ export interface GameSnapshot {
  */
 export type NotificationEvent =
     | { type: 'assigned'; assignment_id: string }
-    | { type: 'unassigned'; assignment_id: string }
+    // `previous` is the game as the official knew it, if the same write also changed it.
+    | { type: 'unassigned'; assignment_id: string; previous?: GameSnapshot }
     | { type: 'game_changed'; assignment_id: string; previous: GameSnapshot }
     | { type: 'game_canceled'; assignment_id: string }
     | { type: 'assignment_declined'; assignment_id: string }

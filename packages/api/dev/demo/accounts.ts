@@ -1,0 +1,6 @@
+export const ALEX = { label: 'Assigner', display_name: 'Alex Rivera', email: 'alex@example.com' };
+export const DANA = { label: 'Official', display_name: 'Dana Ortiz', email: 'dana@example.com' };
+export const SAM = { label: 'Both', display_name: 'Sam Okafor', email: 'sam@example.com' };
+
+/** The accounts that the dev app offers for one-tap sign-in. */
+export const DEMO_ACCOUNTS = [ALEX, DANA, SAM];
