@@ -10,7 +10,7 @@ const currencySchema = createTextSchema(3)
     .toUpperCase()
     .refine((code) => CURRENCY_CODES.has(code), 'Choose a currency such as USD.');
 
-const timezoneSchema = createTextSchema(64).refine(
+export const timezoneSchema = createTextSchema(64).refine(
     (name) => ZONE_NAME_PATTERN.test(name) && IANAZone.isValidZone(name),
     'Choose a time zone such as America/Chicago.'
 );
