@@ -11,6 +11,7 @@ CREATE TABLE users (
     -- The session that registered push_id.
     push_session_id uuid,
     calendar_token_hash bytea UNIQUE,
+    has_calendar_feed boolean NOT NULL GENERATED ALWAYS AS (calendar_token_hash IS NOT NULL) STORED,
     created_at timestamptz NOT NULL,
     deleted_at timestamptz,
     CHECK ((email IS NULL) = (deleted_at IS NOT NULL)),

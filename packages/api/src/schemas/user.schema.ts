@@ -16,6 +16,7 @@ export const userSchema = z
         display_name: z.string().nullable(),
         notifications_enabled: z.boolean(),
         push_id: z.string().nullable(),
+        has_calendar_feed: z.boolean(),
     })
     .meta({ id: 'User' });
 

@@ -168,12 +168,14 @@ export function inviteMember(context: AppContext, caller: Member, invitee: Invit
     });
 }
 
+export function requireOpenInvite({ status }: Membership): void {
+    if (status !== 'invited') throw new ApiError('invite_closed', 'This invite is no longer open.', { status });
+}
+
 export function resendInvite(context: AppContext, caller: Member, membershipId: string): Promise<Membership> {
     return writeAsMember(context, caller, async (write) => {
         const membership = await getMembership(write.db, membershipId);
-        if (membership.status !== 'invited') {
-            throw new ApiError('invite_closed', 'This invite is no longer open.', { status: membership.status });
-        }
+        requireOpenInvite(membership);
         await consumeInviteQuota(write, caller.userId, 1);
         await write.db.updateTable('memberships').set({ invited_at: write.now }).where('id', '=', membershipId).execute();
         await queueInviteMails(write.db, caller.userId, [membership]);
