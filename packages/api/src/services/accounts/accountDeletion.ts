@@ -1,10 +1,10 @@
 import type { AppContext } from '../../context.js';
 import { ApiError } from '../../errors.js';
 import type { Membership } from '../../schemas/membership.schema.js';
+import { nameForAssigner } from '../games/officials.js';
 import { markInviteesChanged } from '../members/invites.js';
 import { endMembership, isLastAssigner } from '../members/membershipEnd.js';
 import { selectOwnMemberships } from '../members/membershipQueries.js';
-import { payeeName } from '../pay/payees.js';
 import type { OrganizationWrite, Transaction } from '../write/organizationWrite.js';
 import { writeToUserOrganizations } from '../write/userWrite.js';
 import { endSessions } from './signOut.js';
@@ -60,7 +60,7 @@ async function erasePersonalData({ db, now }: Transaction, userId: string): Prom
     await db
         .updateTable('pay_stubs')
         .from('users')
-        .set({ official_name: payeeName })
+        .set({ official_name: nameForAssigner })
         .where('users.id', '=', userId)
         .where('pay_stubs.user_id', '=', userId)
         .where('pay_stubs.status', '=', 'draft')
