@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { STATUS_BY_ERROR_CODE, type ErrorCode } from '../errors.js';
+import { importErrorDetailsShape } from './importError.schema.js';
 
 export const MAX_AMOUNT_CENTS = 100_000_000;
 export const MAX_SLOT_COUNT = 20;
@@ -76,6 +77,11 @@ export const errorSchema = z
         // Object.keys() is typed as string[] whatever the object's keys are.
         code: z.enum(Object.keys(STATUS_BY_ERROR_CODE) as ErrorCode[]).meta({ id: 'ErrorCode' }),
         message: z.string(),
-        details: z.looseObject({ fields: z.array(z.object({ field: z.string(), message: z.string() })).optional() }).optional(),
+        details: z
+            .looseObject({
+                fields: z.array(z.object({ field: z.string(), message: z.string() })).optional(),
+                ...importErrorDetailsShape,
+            })
+            .optional(),
     })
     .meta({ id: 'ErrorBody' });

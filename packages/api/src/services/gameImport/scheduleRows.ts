@@ -1,0 +1,115 @@
+import { durationSchema } from '../../schemas/common.schema.js';
+import { MINUTE_MS } from '../../utils/time.js';
+import { getExcerpt, normalizeKeyword } from '../tables/cellText.js';
+import { getCell } from '../tables/columns.js';
+import type { RejectedRow } from '../tables/outcomes.js';
+import type { TableRow } from '../tables/table.js';
+import { getMinuteOfDay } from './fileConventions.js';
+import type { GameColumns } from './gameColumns.js';
+import { type GameTexts, readGameTexts } from './gameTexts.js';
+import { InvalidRowError } from './invalidRowError.js';
+import type { StartResolver } from './startResolver.js';
+import { MINUTES_PER_DAY, NOON_MINUTES, parseDurationText } from './timeText.js';
+import type { WrittenTimes } from './writtenTimes.js';
+
+const CANCELED_STATUS = /^(game)?(cancel|rain(ed)?out|postpone|ppd$)/;
+const PRACTICE_KEYWORD = /^(practice|training)s?$/;
+const TOTALS_KEYWORD = /^(grand)?totals?(\d|$)/;
+
+interface RowBase {
+    rowNumber: number;
+    texts: GameTexts;
+}
+
+export interface GameRow extends RowBase {
+    kind: 'game';
+    startsAt: Date;
+    durationMin?: number;
+    /** The zone that the row gives, if any. */
+    zone: string | null;
+}
+
+/** A canceled row often has lost its time or date, and can still be matched without them. */
+export interface CanceledRow extends RowBase {
+    kind: 'canceled';
+    status: string;
+    startsAt: Date | null;
+    date: string | null;
+}
+
+export type ScheduleRow = GameRow | CanceledRow;
+
+export interface RowReader {
+    header: TableRow;
+    columns: GameColumns;
+    resolver: StartResolver;
+    defaultZone: string;
+}
+
+function findSkipReason({ row, date }: WrittenTimes, { columns, header }: RowReader): string | undefined {
+    const kinds = [columns.status, columns.event_type].map((index) => normalizeKeyword(getCell(row, index)));
+    const teams = [columns.home_team, columns.away_team].map((index) => normalizeKeyword(getCell(row, index)));
+    if ([...kinds, ...teams].includes('bye')) return 'A bye, not a game';
+    if ([...kinds, ...teams].some((keyword) => PRACTICE_KEYWORD.test(keyword))) return 'A practice, not a game';
+    if (row.cells.some((cell) => /^totals:/i.test(cell))) return 'A row of totals';
+    if (date) return undefined;
+    if (row.cells.some((cell) => TOTALS_KEYWORD.test(normalizeKeyword(cell)))) return 'A row of totals';
+    return row.cells.every((cell, index) => cell === header.cells[index]) ? 'Repeats the headers' : undefined;
+}
+
+function readRowZone({ row, start }: WrittenTimes, { columns, resolver }: RowReader): string | null {
+    const text = getCell(row, columns.timezone);
+    const zone = start?.zone ?? (text ? resolver.resolveZone(text) : null);
+    if (text && !zone) throw new InvalidRowError(`“${getExcerpt(text)}” is not a time zone we know, such as America/Chicago`);
+    return zone;
+}
+
+function getMinutesUntilEnd({ end }: WrittenTimes, startsAt: Date, date: string, zone: string, resolver: StartResolver): number {
+    const endsAt = end && resolver.resolveInstant(date, end, end.zone ?? zone);
+    if (!endsAt) return 0;
+    const minutes = (endsAt.getTime() - startsAt.getTime()) / MINUTE_MS;
+    if (minutes >= 0) return minutes;
+    // An end before the start is 7:30 after 6:00 in the evening, or lies past midnight.
+    const { clockFormat } = resolver.conventions;
+    const isEvening = clockFormat === 'daytime' && getMinuteOfDay(end, clockFormat) < NOON_MINUTES && minutes > -NOON_MINUTES;
+    return minutes + (isEvening ? NOON_MINUTES : MINUTES_PER_DAY);
+}
+
+/** A length of 0 means that the row gives none. */
+function readDuration(text: string, minutesUntilEnd: number): number | undefined {
+    const minutes = text ? parseDurationText(text) : minutesUntilEnd;
+    if (minutes === null) throw new InvalidRowError(`“${getExcerpt(text)}” is not a duration`);
+    if (minutes === 0) return undefined;
+    if (durationSchema.safeParse(minutes).success) return minutes;
+    throw new InvalidRowError(`The game lasts ${minutes} minutes, but must last from 15 minutes to 10 hours`);
+}
+
+function parseRow(times: WrittenTimes, reader: RowReader): ScheduleRow {
+    const { row, dateText, startText, start } = times;
+    const { columns, resolver, defaultZone } = reader;
+    const date = times.date && resolver.resolveDate(times.date);
+    const zone = readRowZone(times, reader);
+    const startsAt = date && start ? resolver.resolveInstant(date, start, zone ?? defaultZone) : null;
+    const base = { rowNumber: row.rowNumber, texts: readGameTexts(row, columns) };
+
+    const status = getCell(row, columns.status);
+    if (CANCELED_STATUS.test(normalizeKeyword(status))) return { ...base, kind: 'canceled', status, startsAt, date };
+
+    if (!date) throw new InvalidRowError(dateText ? `“${getExcerpt(dateText)}” is not a date` : 'Date is missing');
+    if (!start) throw new InvalidRowError(startText ? `Start time is “${getExcerpt(startText)}”` : 'Start time is missing');
+    if (!startsAt) throw new InvalidRowError(`Clocks skip ${startText} that day, when daylight saving starts`);
+    const minutesUntilEnd = getMinutesUntilEnd(times, startsAt, date, zone ?? defaultZone, resolver);
+    return { ...base, kind: 'game', startsAt, zone, durationMin: readDuration(getCell(row, columns.duration), minutesUntilEnd) };
+}
+
+export function readScheduleRow(times: WrittenTimes, reader: RowReader): ScheduleRow | RejectedRow {
+    const rowNumber = times.row.rowNumber;
+    const skipReason = findSkipReason(times, reader);
+    if (skipReason) return { row_number: rowNumber, outcome: 'skipped', reason: skipReason };
+    try {
+        return parseRow(times, reader);
+    } catch (error) {
+        if (error instanceof InvalidRowError) return { row_number: rowNumber, outcome: 'invalid', reason: error.message };
+        throw error;
+    }
+}
