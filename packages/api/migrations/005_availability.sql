@@ -30,10 +30,12 @@ CREATE TABLE reminder_dates (
     PRIMARY KEY (org_id, user_id, kind)
 );
 
--- When the official was last reminded to answer an assignment.
 CREATE TABLE answer_reminders (
     assignment_id uuid PRIMARY KEY REFERENCES assignments ON DELETE CASCADE,
-    sent_at timestamptz NOT NULL
+    -- When the official was last reminded to answer this assignment.
+    sent_at timestamptz,
+    -- When an assigner last asked for a reminder during quiet hours.
+    requested_at timestamptz
 );
 
 CREATE INDEX assignments_pending_by_start ON assignments (org_id, starts_at) WHERE status = 'pending';

@@ -1,0 +1,64 @@
+import { hasTimeConflict } from '../eligibility.js';
+import { assignSlot, getBookingsWithout, hasCapacity, type Schedule, type SlotNode, type Steps, unassignSlot } from './plan.js';
+import { findPreferredSchedule } from './preferences.js';
+
+// The search is bounded by work and not by time, so that the same input always gives the same proposal.
+const MAX_CANDIDATE_CHECK_COUNT = 2_000_000;
+// A slot whose distance reaches this is left open.
+const MAX_DISTANCE = 100;
+
+/** The proposed slots of `schedule` that might make room for `node`: those at a conflicting time, or else any. */
+function listDisplaceableNodes(schedule: Schedule, node: SlotNode): SlotNode[] {
+    const conflictingNodes = schedule.proposedNodes.filter((other) => hasTimeConflict(other.slot, node.slot));
+    if (conflictingNodes.length > 1) return [];
+    return conflictingNodes.length === 1 ? conflictingNodes : schedule.proposedNodes;
+}
+
+/** Of the proposed slots whose official could take `node` instead, the one with the lowest distance. */
+function findNodeToDisplace(node: SlotNode): SlotNode | undefined {
+    let nearest: SlotNode | undefined;
+    for (const schedule of node.candidates) {
+        for (const other of listDisplaceableNodes(schedule, node)) {
+            if (nearest && other.distance >= nearest.distance) continue;
+            if (hasCapacity(schedule.official, node.slot, getBookingsWithout(schedule, other))) nearest = other;
+        }
+    }
+    return nearest;
+}
+
+/** Fills `node`, if need be in exchange for one other slot. Returns the slot that is open afterwards, if any. */
+function fillByDisplacement(node: SlotNode): SlotNode | undefined {
+    const freeSchedule = findPreferredSchedule(node);
+    if (freeSchedule) {
+        assignSlot(node, freeSchedule);
+        return undefined;
+    }
+    const displaced = findNodeToDisplace(node);
+    const schedule = displaced?.assignee;
+    if (!displaced || !schedule) {
+        node.distance += 1;
+        return node;
+    }
+    unassignSlot(displaced);
+    assignSlot(node, schedule);
+    node.distance = Math.max(node.distance, displaced.distance) + 1;
+    return displaced;
+}
+
+/**
+ * Fills open slots along augmenting paths: an open slot takes the place of a proposed one, which then looks for another
+ * official, until one is free. As in push-relabel matching, a slot's distance rises each time it finds nobody free,
+ * which steers later paths away from dead ends. No step lowers the number of filled slots.
+ */
+export function* fillByAugmentingPaths(nodes: SlotNode[]): Steps {
+    const queue = nodes.filter((node) => !node.assignee && node.candidates.length > 0);
+    let checkCount = 0;
+    // The iterator also visits the nodes that are pushed during the loop.
+    for (const node of queue) {
+        const openedNode = fillByDisplacement(node);
+        if (openedNode && openedNode.distance < MAX_DISTANCE) queue.push(openedNode);
+        checkCount += node.candidates.length;
+        if (checkCount > MAX_CANDIDATE_CHECK_COUNT) return;
+        yield;
+    }
+}

@@ -1,0 +1,52 @@
+import { type Booking, findConflict, hasTimeConflict, isAtDailyLimit, type Official, type Slot } from '../eligibility.js';
+
+/** An official's schedule while the solver runs. */
+export interface Schedule {
+    official: Official;
+    /** The stored bookings and the proposed slots. */
+    bookings: Booking[];
+    proposedNodes: SlotNode[];
+}
+
+export interface SlotNode {
+    slot: Slot;
+    /** The schedules that could take the slot if nothing else were proposed. */
+    candidates: Schedule[];
+    assignee?: Schedule;
+    /** A lower estimate of how many reassignments it takes to move the slot to another official. */
+    distance: number;
+}
+
+/** A solver phase. It yields often, so that its caller can let other work run. */
+export type Steps<Result = void> = Generator<void, Result>;
+
+export function createSchedule(official: Official): Schedule {
+    return { official, bookings: [...official.bookings], proposedNodes: [] };
+}
+
+export function createSlotNode(slot: Slot, schedules: Schedule[]): SlotNode {
+    return { slot, candidates: schedules.filter(({ official }) => !findConflict(official, slot)), distance: 0 };
+}
+
+/** For a candidate of `slot`, which has passed the rules that do not depend on other proposals. */
+export function hasCapacity(official: Official, slot: Slot, bookings: Booking[]): boolean {
+    return !bookings.some((booking) => hasTimeConflict(booking, slot)) && !isAtDailyLimit(official, slot, bookings);
+}
+
+export function getBookingsWithout(schedule: Schedule, node: SlotNode): Booking[] {
+    return schedule.bookings.filter((booking) => booking !== node.slot);
+}
+
+export function assignSlot(node: SlotNode, schedule: Schedule): void {
+    node.assignee = schedule;
+    schedule.bookings.push(node.slot);
+    schedule.proposedNodes.push(node);
+}
+
+export function unassignSlot(node: SlotNode): void {
+    const schedule = node.assignee;
+    if (!schedule) return;
+    node.assignee = undefined;
+    schedule.bookings = getBookingsWithout(schedule, node);
+    schedule.proposedNodes = schedule.proposedNodes.filter((other) => other !== node);
+}

@@ -1,0 +1,24 @@
+import type { Official, Slot } from '../eligibility.js';
+import { fillByAugmentingPaths } from './augment.js';
+import { createSchedule, createSlotNode, type SlotNode, type Steps } from './plan.js';
+import { assignToPreferred, improvePreferences } from './preferences.js';
+
+/** The proposed official of each filled slot. */
+export type Solution = Map<Slot, Official>;
+
+/** Fills as many slots as it can, then prefers one venue a day and an even load. Deterministic; changes neither argument. */
+export function* solveAssignments(slots: Slot[], officials: Official[]): Steps<Solution> {
+    const schedules = officials.map(createSchedule);
+    const nodes: SlotNode[] = [];
+    for (const slot of slots) {
+        nodes.push(createSlotNode(slot, schedules));
+        yield;
+    }
+
+    const mostConstrainedFirst = nodes.toSorted((first, second) => first.candidates.length - second.candidates.length);
+    yield* assignToPreferred(mostConstrainedFirst);
+    yield* fillByAugmentingPaths(mostConstrainedFirst);
+    yield* improvePreferences(nodes);
+
+    return new Map(nodes.flatMap(({ slot, assignee }) => (assignee ? [[slot, assignee.official]] : [])));
+}
