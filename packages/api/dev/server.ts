@@ -32,6 +32,7 @@ try {
     process.exit(1);
 }
 
+console.log('Starting the Whistlebook server. The first start adds demo data, which takes a few seconds.');
 const serverPromise = startDevServer({
     databaseUrl: DEV_DATABASE_URL,
     host: process.env.HOST,

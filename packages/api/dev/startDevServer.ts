@@ -8,6 +8,7 @@ import { createDatabase, createPool } from '../src/config/database.js';
 import { migrateDatabase } from '../src/db/migrations.js';
 import { type RunningServer, startServer } from '../src/startServer.js';
 import { systemClock } from '../src/utils/time.js';
+import { seedDemoData } from './demo/seedDemoData.js';
 import { createDevRouter, type DevContext } from './devRoutes.js';
 import { type MemoryMailer, MemoryPushService } from './memoryServices.js';
 import { plainHttpPolicy } from './plainHttp.js';
@@ -45,6 +46,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
         authSecret: DEV_AUTH_SECRET,
         publicUrl: `http://${publicHost}`,
     };
+    if (options.includeDemoData) await seedDemoData(context);
 
     const app = express()
         .set('etag', false)

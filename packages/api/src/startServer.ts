@@ -41,6 +41,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
         // address() returns a string only for a pipe.
         port: (httpServer.address() as AddressInfo).port,
         stop: async () => {
+            context.logger.info('Stopping');
             await Promise.all([drainHttpServer(httpServer), eventServer.stop(), jobRunner.stop()]);
             await context.db.destroy();
         },

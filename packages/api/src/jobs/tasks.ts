@@ -2,6 +2,7 @@ import type { Task, TaskList } from 'graphile-worker';
 import type { AppContext } from '../context.js';
 import { deliverInvite } from '../services/notifications/deliverInvite.js';
 import { deliverNotification } from '../services/notifications/deliverNotification.js';
+import { sendDueReminders } from '../services/reminders/dueReminders.js';
 import { withTimeout } from '../utils/async.js';
 import { MINUTE_MS } from '../utils/time.js';
 import { purgeExpiredRows } from './purge.js';
@@ -10,6 +11,7 @@ export const TASK_TIMEOUT_MS = MINUTE_MS;
 
 // Each tick runs on one process. The next tick repeats the work of a failed one, so neither is retried.
 export const CRONTAB = `
+*/15 * * * * send_due_reminders ?max=1
 7 * * * * purge_expired_rows ?max=1
 `;
 
@@ -32,6 +34,7 @@ export function createTaskList(context: AppContext): TaskList {
     return {
         send_notification: createTask(context, deliverNotification),
         send_invite: createTask(context, deliverInvite),
+        send_due_reminders: createTask(context, sendDueReminders),
         purge_expired_rows: createTask(context, purgeExpiredRows),
     };
 }

@@ -19,7 +19,7 @@ function createGatewayNotification({ token, platform }: PushRecipient, { title, 
     const common = { tokens: [token], title, message: body, sound: 'default', priority: 'high', data: { body: target } };
     if (platform === 'ios') return { ...common, platform: 1, topic: IOS_BUNDLE_ID };
     // On Android, `topic` would mean a broadcast.
-    return { ...common, platform: 2, android: { priority: 'high', notification: { channel_id: ANDROID_CHANNEL_ID } } };
+    return { ...common, platform: 2, android: { notification: { channel_id: ANDROID_CHANNEL_ID } } };
 }
 
 /** The gateway answers 200 even when delivery fails, and leaves a disabled platform out of `counts`. */
