@@ -1,3 +1,102 @@
-import type { Route } from './defineRoute.js';
+import { assignerAccess, requireAssignerOf, signedInAccess } from '../middleware/access.js';
+import { idParamsSchema } from '../schemas/common.schema.js';
+import {
+    createStubSchema,
+    issueStubSchema,
+    ownStubListQuerySchema,
+    payStubDetailSchema,
+    payStubPageSchema,
+    stubListQuerySchema,
+    stubPreviewQuerySchema,
+    stubPreviewSchema,
+    updateStubSchema,
+} from '../schemas/stub.schema.js';
+import { createStub, deleteStub, getStub, issueStub, updateStub } from '../services/pay/stub.service.js';
+import { listOwnStubs, listStubs } from '../services/pay/stubLists.js';
+import { previewStub } from '../services/pay/stubPreview.js';
+import { defineRoute, setCreateStatus } from './defineRoute.js';
 
-export const stubRoutes: Route[] = [];
+export const stubRoutes = [
+    defineRoute({
+        method: 'get',
+        path: '/stubs',
+        operationId: 'listStubs',
+        summary: 'Lists an organization’s issued stubs or drafts, newest first',
+        access: assignerAccess,
+        query: stubListQuerySchema,
+        response: payStubPageSchema,
+        handle: ({ context, query }) => listStubs(context.db, query),
+    }),
+    defineRoute({
+        method: 'get',
+        path: '/me/stubs',
+        operationId: 'listOwnStubs',
+        summary: 'Lists the caller’s issued stubs, newest first',
+        access: signedInAccess,
+        query: ownStubListQuerySchema,
+        response: payStubPageSchema,
+        handle: ({ context, caller, query }) => listOwnStubs(context.db, caller.userId, query),
+    }),
+    defineRoute({
+        method: 'get',
+        path: '/stubs/preview',
+        operationId: 'previewStub',
+        summary: 'Pre-fills the base and cancellation fee lines of an official’s next stub; stores nothing',
+        access: assignerAccess,
+        query: stubPreviewQuerySchema,
+        response: stubPreviewSchema,
+        handle: ({ context, caller, query }) => previewStub(context, caller.organization, query),
+    }),
+    defineRoute({
+        method: 'post',
+        path: '/stubs',
+        operationId: 'createStub',
+        summary: 'Creates a draft stub',
+        access: assignerAccess,
+        body: createStubSchema,
+        response: payStubDetailSchema,
+        statuses: [201, 200],
+        handle: async ({ context, caller, body, response }) => setCreateStatus(response, await createStub(context, caller, body)),
+    }),
+    defineRoute({
+        method: 'get',
+        path: '/stubs/:id',
+        operationId: 'getStub',
+        summary: 'Returns a stub to an assigner, or an issued stub to its official',
+        access: signedInAccess,
+        params: idParamsSchema,
+        response: payStubDetailSchema,
+        handle: ({ context, caller, params }) => getStub(context, caller.userId, params.id),
+    }),
+    defineRoute({
+        method: 'put',
+        path: '/stubs/:id',
+        operationId: 'updateStub',
+        summary: 'Replaces the period and lines of a draft',
+        access: requireAssignerOf('pay_stubs'),
+        params: idParamsSchema,
+        body: updateStubSchema,
+        response: payStubDetailSchema,
+        handle: ({ context, caller, params, body }) => updateStub(context, caller, params.id, body),
+    }),
+    defineRoute({
+        method: 'delete',
+        path: '/stubs/:id',
+        operationId: 'deleteStub',
+        summary: 'Deletes a draft',
+        access: requireAssignerOf('pay_stubs'),
+        params: idParamsSchema,
+        handle: ({ context, caller, params }) => deleteStub(context, caller, params.id),
+    }),
+    defineRoute({
+        method: 'post',
+        path: '/stubs/:id/issue',
+        operationId: 'issueStub',
+        summary: 'Revalidates a draft, makes it read-only and sends it to the official',
+        access: requireAssignerOf('pay_stubs'),
+        params: idParamsSchema,
+        body: issueStubSchema,
+        response: payStubDetailSchema,
+        handle: ({ context, caller, params, body }) => issueStub(context, caller, params.id, body.version),
+    }),
+];

@@ -5,6 +5,7 @@ import {
     createTextSchema,
     dateSchema,
     idSchema,
+    instantInputSchema,
     instantSchema,
     organizationQuerySchema,
     pageQueryShape,
@@ -95,8 +96,8 @@ export const stubPreviewQuerySchema = organizationQuerySchema
     .extend({ user_id: idSchema, period_start: dateSchema.optional(), period_end: dateSchema.optional() })
     .refine(isOrderedPeriod, periodOrderIssue);
 
-export const unpaidSummarySchema = z
-    .object({ line_count: z.int(), amount_cents: z.int(), earliest_date: z.iso.date().nullable() })
+const unpaidSummarySchema = z
+    .object({ game_count: z.int(), amount_cents: z.int(), earliest_date: z.iso.date().nullable() })
     .meta({ id: 'UnpaidSummary' });
 
 export const stubPreviewSchema = z
@@ -122,7 +123,7 @@ export const stubListQuerySchema = organizationQuerySchema.extend({
 
 export const ownStubListQuerySchema = z.object({
     org_id: idSchema.optional(),
-    issued_before: z.iso.datetime({ offset: true }).optional(),
+    issued_before: instantInputSchema.optional(),
     ...pageQueryShape,
 });
 
