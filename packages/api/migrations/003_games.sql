@@ -29,6 +29,9 @@ CREATE TABLE games (
 
 CREATE INDEX games_by_start ON games (org_id, starts_at, id);
 CREATE INDEX games_scheduled_by_end ON games (org_id, ends_at) WHERE status = 'scheduled';
+-- For the suggestions, which read only the first entry of each venue or league.
+CREATE INDEX games_by_venue ON games (org_id, lower(venue_name), (venue_address = ''), starts_at DESC);
+CREATE INDEX games_by_league ON games (org_id, lower(league_event), starts_at, id);
 
 -- A row is one person's turn in a crew slot. Earlier turns remain, with status 'removed'.
 CREATE TABLE assignments (

@@ -1,20 +1,93 @@
 import { assignerAccess, requireAssignerOf } from '../middleware/access.js';
-import { idParamsSchema } from '../schemas/common.schema.js';
+import { idParamsSchema, organizationQuerySchema } from '../schemas/common.schema.js';
 import {
     cancelGameSchema,
     cancelGamesResultSchema,
     cancelGamesSchema,
     createGameSchema,
+    gameCountSchema,
+    gameDaysSchema,
     gameDetailSchema,
+    gameFilterSchema,
+    gameListQuerySchema,
+    gamePageSchema,
+    gameSuggestionsSchema,
+    overlapQuerySchema,
+    overlapsSchema,
     updateGameSchema,
+    venueAddressChangeSchema,
 } from '../schemas/game.schema.js';
 import { cancelGame, cancelGames } from '../services/games/cancellation.service.js';
 import { getGameDetail } from '../services/games/gameDetail.js';
 import { createGame, updateGame } from '../services/games/gameEditor.service.js';
+import { listGameDays, listGames } from '../services/games/gameList.service.js';
+import { previewOverlaps } from '../services/games/overlapPreview.service.js';
 import { createReadScope } from '../services/games/scope.js';
+import { getGameSuggestions } from '../services/games/suggestions.service.js';
+import { applyVenueAddress, countGamesWithOtherAddress } from '../services/games/venueAddress.service.js';
 import { defineRoute, setCreateStatus } from './defineRoute.js';
 
 export const gameRoutes = [
+    defineRoute({
+        method: 'get',
+        path: '/games',
+        operationId: 'listGames',
+        summary: 'Lists games by start',
+        access: assignerAccess,
+        query: gameListQuerySchema,
+        response: gamePageSchema,
+        handle: ({ context, caller, query }) => listGames(createReadScope(context, caller), query),
+    }),
+    defineRoute({
+        method: 'get',
+        path: '/games/days',
+        operationId: 'listGameDays',
+        summary: 'Counts the games and open slots of each day that has a matching game',
+        access: assignerAccess,
+        query: gameFilterSchema,
+        response: gameDaysSchema,
+        handle: ({ context, caller, query }) => listGameDays(createReadScope(context, caller), query),
+    }),
+    defineRoute({
+        method: 'get',
+        path: '/games/suggestions',
+        operationId: 'getGameSuggestions',
+        summary: 'Returns the leagues and venues of earlier games, each venue with its last address',
+        access: assignerAccess,
+        query: organizationQuerySchema,
+        response: gameSuggestionsSchema,
+        handle: ({ context, caller }) => getGameSuggestions(context.db, caller.organization.id),
+    }),
+    defineRoute({
+        method: 'get',
+        path: '/games/overlaps',
+        operationId: 'previewOverlaps',
+        summary: 'Returns the officials whom a game at the given time would double-book',
+        access: assignerAccess,
+        query: overlapQuerySchema,
+        response: overlapsSchema,
+        handle: ({ context, caller, query }) => previewOverlaps(createReadScope(context, caller), query),
+    }),
+    defineRoute({
+        method: 'get',
+        path: '/games/venue-address',
+        operationId: 'previewVenueAddress',
+        summary: 'Counts the upcoming games of a venue that have another address',
+        access: assignerAccess,
+        query: venueAddressChangeSchema,
+        response: gameCountSchema,
+        handle: ({ context, caller, query }) => countGamesWithOtherAddress(createReadScope(context, caller), query),
+    }),
+    defineRoute({
+        method: 'post',
+        path: '/games/venue-address',
+        operationId: 'applyVenueAddress',
+        summary: 'Gives the upcoming games of a venue the address, and notifies their crews',
+        access: assignerAccess,
+        body: venueAddressChangeSchema,
+        response: gameCountSchema,
+        handle: ({ context, caller, body }) => applyVenueAddress(context, caller, body),
+    }),
     defineRoute({
         method: 'post',
         path: '/games',

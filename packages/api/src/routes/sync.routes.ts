@@ -1,3 +1,22 @@
-import type { Route } from './defineRoute.js';
+import { signedInAccess } from '../middleware/access.js';
+import { syncSchema } from '../schemas/sync.schema.js';
+import { getSync } from '../services/sync/sync.service.js';
+import { defineRoute } from './defineRoute.js';
 
-export const syncRoutes: Route[] = [];
+export const syncRoutes = [
+    defineRoute({
+        method: 'get',
+        path: '/sync',
+        operationId: 'getSync',
+        summary: 'Returns a snapshot of the caller’s own data with its ETag, or 304 if If-None-Match is still current',
+        access: signedInAccess,
+        response: syncSchema,
+        statuses: [200, 304],
+        handle: async ({ context, caller, request, response }) => {
+            const { etag, payload } = await getSync(context, caller.userId, request.get('if-none-match'));
+            response.set('ETag', etag);
+            if (!payload) response.status(304).end();
+            return payload;
+        },
+    }),
+];

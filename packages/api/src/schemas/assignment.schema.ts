@@ -22,6 +22,7 @@ export const crewShape = {
     game_id: z.guid(),
     slot_index: z.int(),
     officiating_role_id: z.guid(),
+    role_name: z.string(),
     user_id: z.guid().nullable(),
     display_name: z.string().nullable().meta({ description: 'Null while nobody is assigned' }),
     status: assignmentStatusSchema,
@@ -33,7 +34,6 @@ export const assignmentSchema = z
     .object({
         ...crewShape,
         org_id: z.guid(),
-        role_name: z.string(),
         is_current: z.boolean().meta({ description: 'False for a row that is sent only for its cancellation fee' }),
         removal_reason: z.union([removalReasonSchema, z.null()]),
         decline_reason: z.string().nullable(),

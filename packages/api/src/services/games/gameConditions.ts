@@ -1,7 +1,8 @@
 import { type RawBuilder, sql } from 'kysely';
-import { addMilliseconds, HOUR_MS } from '../../utils/time.js';
+import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../utils/time.js';
 
 const RED_FLAG_WINDOW_MS = 48 * HOUR_MS;
+const MAX_GAME_DURATION_MS = 600 * MINUTE_MS;
 
 // The conditions below are for a query that includes `games`.
 
@@ -14,10 +15,18 @@ export const openSlotCount = sql<number>`(
 
 export const hasOpenSlots = sql<boolean>`(${openSlotCount} > 0)`;
 
+/** The game has not ended and starts within `windowMs`. The lower bound on starts_at lets the query use its index. */
+export function isUpcoming(table: 'games' | 'assignments', now: Date, windowMs: number): RawBuilder<boolean> {
+    const earliestStart = addMilliseconds(now, -MAX_GAME_DURATION_MS);
+    const latestStart = addMilliseconds(now, windowMs);
+    return sql<boolean>`(
+        ${sql.id(table, 'ends_at')} > ${now} AND ${sql.id(table, 'starts_at')} BETWEEN ${earliestStart} AND ${latestStart}
+    )`;
+}
+
 /** The red flag: the game has open slots, starts within 48 hours and has not ended. */
 export function isFlagged(now: Date): RawBuilder<boolean> {
-    const latestStart = addMilliseconds(now, RED_FLAG_WINDOW_MS);
-    return sql<boolean>`(games.ends_at > ${now} AND games.starts_at <= ${latestStart} AND ${hasOpenSlots})`;
+    return sql<boolean>`(${isUpcoming('games', now, RED_FLAG_WINDOW_MS)} AND ${hasOpenSlots})`;
 }
 
 export function needsCompletion(now: Date): RawBuilder<boolean> {

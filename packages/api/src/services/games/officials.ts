@@ -10,7 +10,7 @@ export interface Official {
 }
 
 /** The name that assigners see, for a query that includes `users`. Crew partners never see the address. */
-export const nameForAssigner = sql<string>`coalesce(users.display_name, users.email, 'Former official')`;
+export const nameForAssigner = sql<string>`coalesce(users.display_name, users.email, 'Deleted account')`;
 
 /** Loads those of `userIds` who are or were officials of the organization, by user id. */
 export async function loadOfficials(db: Database, orgId: string, userIds: string[]): Promise<Map<string, Official>> {

@@ -4,7 +4,7 @@ import type { RemovalReason } from '../../db/schema.generated.js';
 import { createFieldError } from '../../errors.js';
 import type { SlotInput } from '../../schemas/game.schema.js';
 import { addMilliseconds, MINUTE_MS } from '../../utils/time.js';
-import { createRowEvents, findPreviousRow, type GamePlan, type PlannedEvent } from './gamePlan.js';
+import { createChangeEvents, createRowEvents, findPreviousRow, type GamePlan, type PlannedEvent } from './gamePlan.js';
 import { planCrew, type PlannedCrew, toSlotInputs } from './planSlots.js';
 import { createUnfilledRow, isHeld, offerRow, removeRow, retireRow } from './slotRows.js';
 import { GAME_FIELD_NAMES, type GameFields, type SlotRow, type StoredGame } from './storedGame.js';
@@ -38,22 +38,15 @@ function createOfferEvents(game: StoredGame, row: SlotRow): PlannedEvent[] {
 }
 
 /** An official who only moves to another slot hears of the new slot alone. */
-function createCrewEvents(game: StoredGame, { rows, retiredRows, offeredIds }: PlannedCrew): PlannedEvent[] {
+function createCrewEvents(stored: StoredGame, { rows, retiredRows, offeredIds }: PlannedCrew): PlannedEvent[] {
     const offeredRows = rows.filter((row) => offeredIds.has(row.id));
     const unassignedRows = retiredRows
         .filter((retired) => retired.removal_reason !== 'game_canceled')
         .filter((retired) => !rows.some((row) => isHeld(row) && row.user_id === retired.user_id));
     return [
-        ...unassignedRows.flatMap((row) => createRowEvents(row, 'unassigned')),
-        ...offeredRows.flatMap((row) => createOfferEvents(game, row)),
+        ...unassignedRows.flatMap((row) => createChangeEvents(row, 'unassigned', stored)),
+        ...offeredRows.flatMap((row) => createOfferEvents(stored, row)),
     ];
-}
-
-function createChangeEvents(stored: StoredGame, row: SlotRow): PlannedEvent[] {
-    if (!row.user_id || !isHeld(row)) return [];
-    const { duration_min, venue_name, playing_field_name } = stored;
-    const previous = { starts_at: stored.starts_at.toISOString(), duration_min, venue_name, playing_field_name };
-    return [{ userId: row.user_id, event: { type: 'game_changed', assignment_id: row.id, previous } }];
 }
 
 function revokeAcceptance(row: SlotRow, now: Date): SlotRow {
@@ -103,9 +96,9 @@ export function planGameUpdate(stored: StoredGame, update: GameUpdate, now: Date
     const needsReconfirmation = isMoved && isInFuture && update.reconfirm !== false;
     game.assignments = needsReconfirmation ? crew.rows.map((row) => revokeAcceptance(row, now)) : crew.rows;
 
-    const keptRows = crew.rows.filter((row) => !crew.offeredIds.has(row.id));
-    const changeEvents = changedNames.length > 0 ? keptRows.flatMap((row) => createChangeEvents(stored, row)) : [];
-    return { previous: stored, game, retiredRows: crew.retiredRows, events: [...createCrewEvents(game, crew), ...changeEvents] };
+    const keptRows = crew.rows.filter((row) => isHeld(row) && !crew.offeredIds.has(row.id));
+    const changeEvents = changedNames.length > 0 ? keptRows.flatMap((row) => createChangeEvents(row, 'game_changed', stored)) : [];
+    return { previous: stored, game, retiredRows: crew.retiredRows, events: [...createCrewEvents(stored, crew), ...changeEvents] };
 }
 
 function cancelRow(row: SlotRow, feePercent: number): SlotRow {
@@ -137,6 +130,9 @@ export function reopenSlot(plan: GamePlan, assignmentId: string, reason: Removal
         previous: plan.previous,
         game: { ...plan.game, assignments },
         retiredRows: [...plan.retiredRows, ...retiredRows],
-        events: [...otherEvents, ...retiredRows.flatMap((row) => createRowEvents(row, 'unassigned'))],
+        events: [
+            ...otherEvents,
+            ...retiredRows.flatMap((row) => createChangeEvents(row, 'unassigned', plan.previous ?? plan.game)),
+        ],
     };
 }
