@@ -42,6 +42,12 @@ export const amountSchema = z.int().min(0).max(MAX_AMOUNT_CENTS);
 
 export const durationSchema = z.int().min(15).max(600);
 
+/** The version of a game or stub that the caller loaded. The maximum is that of a PostgreSQL integer. */
+export const versionSchema = z
+    .int()
+    .min(0)
+    .max(2 ** 31 - 1);
+
 /** A calendar date, YYYY-MM-DD, in the organization's time zone. */
 export const dateSchema = z.iso.date().refine(isSupportedYear, YEAR_RANGE_MESSAGE);
 

@@ -6,6 +6,7 @@ import {
     MAX_SLOT_COUNT,
     organizationQuerySchema,
     pageQueryShape,
+    versionSchema,
 } from './common.schema.js';
 import { gameDetailSchema } from './game.schema.js';
 
@@ -32,7 +33,7 @@ const completionShape = {
             'Pick one substitute per slot.'
         )
         .optional(),
-    version: z.int32().optional(),
+    version: versionSchema.optional(),
 };
 
 export const completeGameSchema = z.object(completionShape).meta({ id: 'CompleteGameRequest' });

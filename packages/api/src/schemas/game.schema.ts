@@ -12,6 +12,7 @@ import {
     MAX_SLOT_COUNT,
     organizationQuerySchema,
     pageQueryShape,
+    versionSchema,
 } from './common.schema.js';
 
 const MAX_CANCELED_GAME_COUNT = 5000;
@@ -99,7 +100,7 @@ export const createGameSchema = z
     .meta({ id: 'CreateGameRequest' });
 
 export const updateGameSchema = z
-    .object({ version: z.int32(), reconfirm: z.boolean().optional(), ...gameFieldsSchema.shape, slots: slotsSchema })
+    .object({ version: versionSchema, reconfirm: z.boolean().optional(), ...gameFieldsSchema.shape, slots: slotsSchema })
     .meta({ id: 'UpdateGameRequest' });
 
 const feePercentSchema = z

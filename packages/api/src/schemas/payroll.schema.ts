@@ -7,6 +7,7 @@ import {
     instantSchema,
     organizationQuerySchema,
     pageQueryShape,
+    versionSchema,
 } from './common.schema.js';
 import { isOrderedPeriod, payStubSchema, periodOrderIssue, searchSchema } from './stub.schema.js';
 
@@ -86,7 +87,7 @@ export const payRunSchema = z
 export const issuePayRunSchema = z
     .object({
         org_id: idSchema,
-        stubs: z.array(z.object({ id: idSchema, version: z.int32() })).max(MAX_PAY_RUN_STUB_COUNT),
+        stubs: z.array(z.object({ id: idSchema, version: versionSchema })).max(MAX_PAY_RUN_STUB_COUNT),
     })
     .meta({ id: 'IssuePayRunRequest' });
 

@@ -9,6 +9,7 @@ import {
     instantSchema,
     organizationQuerySchema,
     pageQueryShape,
+    versionSchema,
 } from './common.schema.js';
 
 export const MAX_LINE_COUNT = 1000;
@@ -86,11 +87,11 @@ export const createStubSchema = z
     .meta({ id: 'CreateStubRequest' });
 
 export const updateStubSchema = z
-    .object({ version: z.int32(), ...stubContentShape })
+    .object({ version: versionSchema, ...stubContentShape })
     .refine(isOrderedPeriod, periodOrderIssue)
     .meta({ id: 'UpdateStubRequest' });
 
-export const issueStubSchema = z.object({ version: z.int32().optional() }).meta({ id: 'IssueStubRequest' });
+export const issueStubSchema = z.object({ version: versionSchema.optional() }).meta({ id: 'IssueStubRequest' });
 
 export const stubPreviewQuerySchema = organizationQuerySchema
     .extend({ user_id: idSchema, period_start: dateSchema.optional(), period_end: dateSchema.optional() })
