@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { sendSignInCode } from '../../src/services/accounts/signInCodes.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/time.js';
-import { generateEmail, getSortedStatuses } from '../support/accountFactories.js';
+import { extractSignInCode, generateEmail, getSortedStatuses } from '../support/accountFactories.js';
 import { createUser } from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -18,13 +18,9 @@ function verifyCode(email, code) {
     return server.createClient().post('/auth/verify').send({ email, code });
 }
 
-function extractCode(message) {
-    return message.text.match(/\b\d{6}\b/)[0];
-}
-
 async function receiveCode(email) {
     await requestCode(email).expect(204);
-    return extractCode(server.mailer.messages.at(-1));
+    return extractSignInCode(server.mailer.messages.at(-1));
 }
 
 function getWrongCode(code) {
@@ -57,7 +53,7 @@ describe('POST /auth/code', () => {
     it('stores a hash that cannot be verified without AUTH_SECRET', async () => {
         const email = generateEmail();
         await sendSignInCode({ ...server.context, authSecret: 'another-secret' }, email, '192.0.2.1');
-        await verifyCode(email, extractCode(server.mailer.messages.at(-1))).expect(400);
+        await verifyCode(email, extractSignInCode(server.mailer.messages.at(-1))).expect(400);
     });
 
     it('sends 5 of 20 concurrently requested codes', async () => {
@@ -122,7 +118,7 @@ describe('POST /auth/code while mail fails', () => {
 
     it('counts an unsent code that was attempted while its mail was pending', async () => {
         const email = generateEmail();
-        failMail((message) => verifyCode(email, getWrongCode(extractCode(message))));
+        failMail((message) => verifyCode(email, getWrongCode(extractSignInCode(message))));
         for (let index = 0; index < 5; index++) await requestCode(email).expect(503);
         await requestCode(email).expect(429);
     });

@@ -11,6 +11,10 @@ export function generateEmail() {
     return `${randomUUID()}@example.com`;
 }
 
+export function extractSignInCode(message) {
+    return message.text.match(/\b\d{6}\b/)[0];
+}
+
 export async function createInvite(league: TestLeague, email: string | null, values = {}) {
     const response = await league.assigner.api
         .post('/memberships')
