@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DAY_MS, getLocalDate } from '../utils/time.js';
 import { createPageSchema, dateSchema, idSchema, instantInputSchema, instantSchema, pageQueryShape } from './common.schema.js';
+import { createCrossFieldIssue } from './crossField.js';
 import { timezoneSchema } from './organization.schema.js';
 
 const MAX_BLOCK_DAY_COUNT = 366;
@@ -16,7 +17,7 @@ function getDayCount(range: InstantRange): number {
     return (range.ends_at.getTime() - range.starts_at.getTime()) / DAY_MS;
 }
 
-const END_AFTER_START_ISSUE = { path: ['ends_at'], message: 'The end must be after the start.' };
+const END_AFTER_START_ISSUE = createCrossFieldIssue('ends_at', 'The end must be after the start.');
 
 const weeklyRepeatInputSchema = z
     .object({
@@ -33,15 +34,15 @@ export const createBlockSchema = z
         weekly: z.union([weeklyRepeatInputSchema, z.null()]).optional(),
     })
     .refine((block) => getDayCount(block) > 0, END_AFTER_START_ISSUE)
-    .refine((block) => getDayCount(block) <= MAX_BLOCK_DAY_COUNT, { path: ['ends_at'], message: 'Block at most a year at once.' })
-    .refine((block) => !block.weekly || getDayCount(block) <= MAX_WEEKLY_BLOCK_DAY_COUNT, {
-        path: ['ends_at'],
-        message: 'A weekly time can last at most a week.',
-    })
-    .refine(({ starts_at, weekly }) => !weekly?.last_date || weekly.last_date >= getLocalDate(starts_at, weekly.timezone), {
-        path: ['weekly', 'last_date'],
-        message: 'The last date can’t be before the first.',
-    })
+    .refine((block) => getDayCount(block) <= MAX_BLOCK_DAY_COUNT, createCrossFieldIssue('ends_at', 'Block at most a year at once.'))
+    .refine(
+        (block) => !block.weekly || getDayCount(block) <= MAX_WEEKLY_BLOCK_DAY_COUNT,
+        createCrossFieldIssue('ends_at', 'A weekly time can last at most a week.')
+    )
+    .refine(
+        ({ starts_at, weekly }) => !weekly?.last_date || weekly.last_date >= getLocalDate(starts_at, weekly.timezone),
+        createCrossFieldIssue('weekly.last_date', 'The last date can’t be before the first.')
+    )
     .meta({ id: 'CreateAvailabilityBlockRequest' });
 
 export type CreateBlockInput = z.output<typeof createBlockSchema>;
@@ -91,10 +92,10 @@ export const blockPageSchema = createPageSchema(availabilityBlockSchema).meta({ 
 export const occurrenceQuerySchema = z
     .object({ starts_at: instantInputSchema, ends_at: instantInputSchema })
     .refine((range) => getDayCount(range) > 0, END_AFTER_START_ISSUE)
-    .refine((range) => getDayCount(range) <= MAX_OCCURRENCE_RANGE_DAY_COUNT, {
-        path: ['ends_at'],
-        message: `Choose at most ${MAX_OCCURRENCE_RANGE_DAY_COUNT} days.`,
-    });
+    .refine(
+        (range) => getDayCount(range) <= MAX_OCCURRENCE_RANGE_DAY_COUNT,
+        createCrossFieldIssue('ends_at', `Choose at most ${MAX_OCCURRENCE_RANGE_DAY_COUNT} days.`)
+    );
 
 const blockOccurrenceSchema = z
     .object({ block_id: idSchema, starts_at: instantSchema, ends_at: instantSchema, is_weekly: z.boolean() })

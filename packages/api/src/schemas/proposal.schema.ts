@@ -3,17 +3,18 @@ import { addDays } from '../utils/time.js';
 import { gameLabelSchema } from './availability.schema.js';
 import { conflictCodeSchema } from './candidate.schema.js';
 import { dateSchema, idSchema, organizationQuerySchema } from './common.schema.js';
+import { createCrossFieldIssue } from './crossField.js';
 
 export const MAX_PROPOSAL_DAY_COUNT = 31;
 export const MAX_PROPOSAL_SLOT_COUNT = 5000;
 
 export const proposalRequestSchema = organizationQuerySchema
     .extend({ start_date: dateSchema, end_date: dateSchema })
-    .refine((range) => range.end_date >= range.start_date, { path: ['end_date'], message: 'The end can’t be before the start.' })
-    .refine((range) => range.end_date < addDays(range.start_date, MAX_PROPOSAL_DAY_COUNT), {
-        path: ['end_date'],
-        message: `Choose at most ${MAX_PROPOSAL_DAY_COUNT} days.`,
-    })
+    .refine((range) => range.end_date >= range.start_date, createCrossFieldIssue('end_date', 'The end can’t be before the start.'))
+    .refine(
+        (range) => range.end_date < addDays(range.start_date, MAX_PROPOSAL_DAY_COUNT),
+        createCrossFieldIssue('end_date', `Choose at most ${MAX_PROPOSAL_DAY_COUNT} days.`)
+    )
     .meta({ id: 'AssignmentProposalRequest' });
 
 export type ProposalRequest = z.output<typeof proposalRequestSchema>;

@@ -14,12 +14,12 @@ import { applyPlans, lockPlannedOfficials } from '../games/savePlans.js';
 import { loadGames } from '../games/storedGame.js';
 import { type OrganizationWrite, writeAsMember } from '../write/organizationWrite.js';
 import { findOfficialProblems, findSlotProblem, isApplied, type ResolvedRow, type RowProblem } from './applyChecks.js';
-import { getAffectedRange, loadOfficialsWithSchedules } from './officials.js';
+import { getSpan, loadOfficialsWithSchedules } from './officials.js';
 import { createDayLookup, createSlot, loadDeclinedUserIds } from './slots.js';
 
 const MAX_REPORTED_PROBLEM_COUNT = 100;
-// The range of a proposal, plus the games and travel time that cross its first and last midnight.
-const MAX_AFFECTED_RANGE_MS = (MAX_PROPOSAL_DAY_COUNT + 1) * DAY_MS;
+// The range of a proposal, plus a day for a game that crosses its last midnight.
+const MAX_SPAN_MS = (MAX_PROPOSAL_DAY_COUNT + 1) * DAY_MS;
 
 async function resolveRows({ db, organization }: OrganizationWrite, rows: ProposalRow[]): Promise<ResolvedRow[]> {
     const assignments = await db
@@ -60,12 +60,13 @@ function planGames(rows: ResolvedRow[], now: Date): GamePlan[] {
 
 async function checkOfficials({ db, organization }: OrganizationWrite, rows: ResolvedRow[]): Promise<RowProblem[]> {
     if (rows.length === 0) return [];
-    const range = getAffectedRange(rows.map((row) => row.slot));
-    if (range.end.getTime() - range.start.getTime() > MAX_AFFECTED_RANGE_MS) {
+    const slots = rows.map((row) => row.slot);
+    const span = getSpan(slots);
+    if (span.end.getTime() - span.start.getTime() > MAX_SPAN_MS) {
         throw createFieldError('proposals', `Apply at most ${MAX_PROPOSAL_DAY_COUNT} days of games at once.`);
     }
     const userIds = rows.map((row) => row.user_id);
-    return findOfficialProblems(rows, await loadOfficialsWithSchedules(db, organization, range, { userIds }));
+    return findOfficialProblems(rows, await loadOfficialsWithSchedules(db, organization, slots, { userIds }));
 }
 
 function requireNoProblems(problems: RowProblem[], timezone: string): void {

@@ -103,25 +103,36 @@ async function loadBlockedIntervals(db: Database, userIds: string[], range: Time
     );
 }
 
-/** The time in which a booking or block can affect one of `slots`: their whole days and the travel time around them. */
-export function getAffectedRange(slots: Slot[]): TimeRange {
+/** From the earliest start to the latest end of `intervals`, which must not be empty. */
+export function getSpan(intervals: Interval[]): TimeRange {
     return {
-        start: new Date(Math.min(...slots.map((slot) => Math.min(slot.day.startMs, slot.startMs - TRAVEL_TIME_MS)))),
-        end: new Date(Math.max(...slots.map((slot) => Math.max(slot.day.endMs, slot.endMs + TRAVEL_TIME_MS)))),
+        start: new Date(Math.min(...intervals.map((interval) => interval.startMs))),
+        end: new Date(Math.max(...intervals.map((interval) => interval.endMs))),
     };
 }
 
-/** Loads the organization's active officials, in id order, with their bookings and blocks in `range`. */
+/** The time in which a booking can affect one of `slots`: their whole days and the travel time around them. */
+function getBookingRange(slots: Slot[]): TimeRange {
+    return getSpan(
+        slots.flatMap(({ day, startMs, endMs }) => [day, { startMs: startMs - TRAVEL_TIME_MS, endMs: endMs + TRAVEL_TIME_MS }])
+    );
+}
+
+/** Loads the organization's active officials, in id order, with the bookings and blocks that can affect `slots`. */
 export async function loadOfficialsWithSchedules(
     db: Database,
     organization: Organization,
-    range: TimeRange,
+    slots: Slot[],
     filter: OfficialFilter = {}
 ): Promise<Official[]> {
     const members = await loadQualifications(db, organization.id, filter);
     const userIds = members.map((member) => member.userId);
-    const bookingsByUserId = await loadBookings(db, organization, { userIds, range, ignoredGameId: filter.ignoredGameId });
-    const blocksByUserId = await loadBlockedIntervals(db, userIds, range);
+    const bookingsByUserId = await loadBookings(db, organization, {
+        userIds,
+        range: getBookingRange(slots),
+        ignoredGameId: filter.ignoredGameId,
+    });
+    const blocksByUserId = await loadBlockedIntervals(db, userIds, getSpan(slots));
     return members.map((member) => ({
         ...member,
         bookings: bookingsByUserId.get(member.userId) ?? [],

@@ -8,7 +8,7 @@ import { createPage, type Page, parseCursor } from '../../utils/pagination.js';
 import { addMilliseconds, MINUTE_MS, type TimeRange, toZonedTime } from '../../utils/time.js';
 import type { Organization } from '../access.service.js';
 import { findConflict, getGapMs, isForbidden, isSameVenueAndDay, type Official, type Slot } from './eligibility.js';
-import { countGamesByUser, getAffectedRange, loadOfficialsWithSchedules } from './officials.js';
+import { countGamesByUser, loadOfficialsWithSchedules } from './officials.js';
 import { createDayLookup, createSlot, loadDeclinedUserIds } from './slots.js';
 
 const RANK_BY_STATUS = { available: 1, warning: 2, forbidden: 3 };
@@ -80,7 +80,7 @@ export async function listCandidates(
     const slot = await loadSlot(db, organization, query);
     const filter = { userIds: query.user_id ? [query.user_id] : undefined, search: query.search, ignoredGameId: query.game_id };
     const [officials, weekGameCounts, crewUserIds] = await Promise.all([
-        loadOfficialsWithSchedules(db, organization, getAffectedRange([slot]), filter),
+        loadOfficialsWithSchedules(db, organization, [slot], filter),
         countGamesByUser(db, organization.id, getWeek(query.starts_at, organization.timezone), query.game_id),
         loadCrewUserIds(db, organization.id, query),
     ]);

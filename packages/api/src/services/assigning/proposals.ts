@@ -9,7 +9,7 @@ import { getDateRange, type TimeRange } from '../../utils/time.js';
 import type { Organization } from '../access.service.js';
 import { GAME_LABEL_COLUMNS } from '../availability/gameLabel.js';
 import type { Official, Slot } from './eligibility.js';
-import { countGamesByUser, getAffectedRange, loadOfficialsWithSchedules } from './officials.js';
+import { countGamesByUser, loadOfficialsWithSchedules } from './officials.js';
 import { runSteps } from './runSteps.js';
 import { createDayLookup, createSlot, loadDeclinedUserIds } from './slots.js';
 import type { Steps } from './solver/plan.js';
@@ -100,7 +100,7 @@ export async function createProposal(
     const slots = await loadOpenSlots(db, organization, range, clock.now());
     if (slots.length === 0) return { proposals: [], unfilled: [], games: [], loads: [] };
 
-    const officials = await loadOfficialsWithSchedules(db, organization, getAffectedRange(slots));
+    const officials = await loadOfficialsWithSchedules(db, organization, slots);
     const assignedCounts = await countGamesByUser(db, organization.id, range);
     return runSteps(buildProposal(slots, officials, assignedCounts));
 }

@@ -97,9 +97,13 @@ export async function createBlock(
     });
 }
 
-/** Succeeds without effect if the user has no such block, so that the request can be repeated. */
 export async function deleteBlock({ db }: AppContext, userId: string, id: string): Promise<void> {
-    await db.deleteFrom('availability_blocks').where('id', '=', id).where('user_id', '=', userId).execute();
+    await db
+        .deleteFrom('availability_blocks')
+        .where('id', '=', id)
+        .where('user_id', '=', userId)
+        .returning('id')
+        .executeTakeFirstOrThrow(createNotFoundError);
 }
 
 export async function listBlocks(

@@ -7,21 +7,21 @@ const MAX_CANDIDATE_CHECK_COUNT = 2_000_000;
 // A slot whose distance reaches this is left open.
 const MAX_DISTANCE = 100;
 
-/** The proposed slots of `schedule` that might make room for `node`: those at a conflicting time, or else any. */
-function listDisplaceableNodes(schedule: Schedule, node: SlotNode): SlotNode[] {
-    const conflictingNodes = schedule.proposedNodes.filter((other) => hasTimeConflict(other.slot, node.slot));
-    if (conflictingNodes.length > 1) return [];
-    return conflictingNodes.length === 1 ? conflictingNodes : schedule.proposedNodes;
+/** True if `schedule` could take `node` after giving up `other`. */
+function canDisplace(schedule: Schedule, node: SlotNode, other: SlotNode): boolean {
+    // Rejects most pairs before the bookings are copied.
+    if (schedule.proposedNodes.some((third) => third !== other && hasTimeConflict(third.slot, node.slot))) return false;
+    return hasCapacity(schedule.official, node.slot, getBookingsWithout(schedule, other));
 }
 
 /** Of the proposed slots whose official could take `node` instead, the one with the lowest distance. */
 function findNodeToDisplace(node: SlotNode): SlotNode | undefined {
     let nearest: SlotNode | undefined;
     for (const schedule of node.candidates) {
-        for (const other of listDisplaceableNodes(schedule, node)) {
-            if (nearest && other.distance >= nearest.distance) continue;
-            if (hasCapacity(schedule.official, node.slot, getBookingsWithout(schedule, other))) nearest = other;
+        for (const other of schedule.proposedNodes) {
+            if (other.distance < (nearest?.distance ?? Infinity) && canDisplace(schedule, node, other)) nearest = other;
         }
+        if (nearest?.distance === 0) break;
     }
     return nearest;
 }

@@ -6,6 +6,8 @@ export interface Schedule {
     /** The stored bookings and the proposed slots. */
     bookings: Booking[];
     proposedNodes: SlotNode[];
+    /** The number of stored and proposed games in this organization. */
+    load: number;
 }
 
 export interface SlotNode {
@@ -21,7 +23,8 @@ export interface SlotNode {
 export type Steps<Result = void> = Generator<void, Result>;
 
 export function createSchedule(official: Official): Schedule {
-    return { official, bookings: [...official.bookings], proposedNodes: [] };
+    const load = official.bookings.filter((booking) => booking.day).length;
+    return { official, bookings: [...official.bookings], proposedNodes: [], load };
 }
 
 export function createSlotNode(slot: Slot, schedules: Schedule[]): SlotNode {
@@ -41,6 +44,7 @@ export function assignSlot(node: SlotNode, schedule: Schedule): void {
     node.assignee = schedule;
     schedule.bookings.push(node.slot);
     schedule.proposedNodes.push(node);
+    schedule.load += 1;
 }
 
 export function unassignSlot(node: SlotNode): void {
@@ -49,4 +53,5 @@ export function unassignSlot(node: SlotNode): void {
     node.assignee = undefined;
     schedule.bookings = getBookingsWithout(schedule, node);
     schedule.proposedNodes = schedule.proposedNodes.filter((other) => other !== node);
+    schedule.load -= 1;
 }
