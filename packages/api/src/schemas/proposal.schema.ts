@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { addDays } from '../utils/time.js';
 import { gameLabelSchema } from './availability.schema.js';
 import { conflictCodeSchema } from './candidate.schema.js';
-import { dateSchema, idSchema, organizationQuerySchema } from './common.schema.js';
+import { dateSchema, idSchema, organizationQuerySchema, versionSchema } from './common.schema.js';
 import { createCrossFieldIssue } from './crossField.js';
 
 export const MAX_PROPOSAL_DAY_COUNT = 31;
@@ -71,7 +71,7 @@ const proposalRowSchema = z
     .object({
         assignment_id: idSchema,
         user_id: idSchema,
-        game_version: z.int().optional().meta({ description: 'As proposed. A mismatch is game_changed.' }),
+        game_version: versionSchema.optional().meta({ description: 'As proposed. A mismatch is game_changed.' }),
         override_warnings: z.boolean().optional().meta({ description: 'For a row changed by hand. An overlap is still refused.' }),
     })
     .meta({ id: 'ProposalRow' });
