@@ -72,6 +72,9 @@ export const pageQueryShape = {
     limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE).meta({ type: 'integer' }),
 };
 
+/** The cursor of a list that is sorted by an instant and then by id. */
+export const instantSortKeySchema = z.tuple([instantInputSchema, idSchema]);
+
 type PageSchema<Item extends z.ZodType> = z.ZodObject<{ items: z.ZodArray<Item>; next_cursor: z.ZodNullable<z.ZodString> }>;
 
 export function createPageSchema<Item extends z.ZodType>(itemSchema: Item): PageSchema<Item> {

@@ -1,9 +1,8 @@
 import { type SqlBool, sql } from 'kysely';
-import { z } from 'zod';
 import type { AppContext } from '../../context.js';
 import { anyOf } from '../../db/operators.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
-import { idSchema, instantInputSchema } from '../../schemas/common.schema.js';
+import { instantSortKeySchema } from '../../schemas/common.schema.js';
 import type { CompleteGamesResult, Completion, CompletionQueueQuery, GameCompletion } from '../../schemas/completion.schema.js';
 import type { GameDetail } from '../../schemas/game.schema.js';
 import { groupBy, indexBy } from '../../utils/collections.js';
@@ -19,8 +18,6 @@ import type { ScheduleScope } from '../games/scope.js';
 import { loadGame, loadGames } from '../games/storedGame.js';
 import { writeAsMember } from '../write/organizationWrite.js';
 import { planCompletion } from './planCompletion.js';
-
-const sortKeySchema = z.tuple([instantInputSchema, idSchema]);
 
 export function completeGame(context: AppContext, caller: Member, gameId: string, completion: Completion): Promise<GameDetail> {
     return writeAsMember(context, caller, async (write) => {
@@ -78,7 +75,7 @@ export async function listGamesNeedingCompletion(
         const { start, end } = getDateRange(date, date, organization.timezone);
         query = query.where('starts_at', '>=', start).where('starts_at', '<', end);
     }
-    const sortKey = parseCursor(cursor, sortKeySchema);
+    const sortKey = parseCursor(cursor, instantSortKeySchema);
     if (sortKey) query = query.where(sql<SqlBool>`(starts_at, id) > (${sql.join(sortKey)})`);
     const games = await query
         .orderBy('starts_at')

@@ -31,6 +31,16 @@ export function isUnpaid({ id, timezone }: Organization, periodEnd: string): Exp
     )`;
 }
 
+/** A time zone conversion is slow enough to matter in a pay run, where many rows share a start time. */
+function createLocalDateCache(timezone: string): (instant: Date) => string {
+    const datesByTimestamp = new Map<number, string>();
+    return (instant) => {
+        const date = datesByTimestamp.get(instant.getTime()) ?? getLocalDate(instant, timezone);
+        datesByTimestamp.set(instant.getTime(), date);
+        return date;
+    };
+}
+
 async function findEarnings(db: Database, organization: Organization, condition: Expression<SqlBool>): Promise<Earning[]> {
     const rows = await db
         .selectFrom('assignments')
@@ -45,7 +55,8 @@ async function findEarnings(db: Database, organization: Organization, condition:
         .orderBy('games.starts_at')
         .orderBy('assignments.id')
         .execute();
-    return rows.map(({ starts_at, ...row }) => ({ ...row, game_date: getLocalDate(starts_at, organization.timezone) }));
+    const getGameDate = createLocalDateCache(organization.timezone);
+    return rows.map(({ starts_at, ...row }) => ({ ...row, game_date: getGameDate(starts_at) }));
 }
 
 /** Oldest game first. Without `userId`, for every official. */

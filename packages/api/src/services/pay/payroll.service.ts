@@ -2,7 +2,7 @@ import { type SqlBool, sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../config/database.js';
 import type { AppContext } from '../../context.js';
-import { createTextSchema, idSchema, instantInputSchema } from '../../schemas/common.schema.js';
+import { createTextSchema, idSchema, instantSortKeySchema } from '../../schemas/common.schema.js';
 import type {
     PayrollRow,
     PayrollRowsQuery,
@@ -22,7 +22,6 @@ import { matchesPayee } from './payees.js';
 import { findLatestDrafts } from './stubStore.js';
 
 const nameSortKeySchema = z.tuple([createTextSchema(254), idSchema]);
-const startSortKeySchema = z.tuple([instantInputSchema, idSchema]);
 
 const rowCount = sql<number>`count(*)`.as('count');
 const owedCents = sql<number>`coalesce(sum(earned_cents + cancellation_fee_cents), 0)`.as('owed_cents');
@@ -107,7 +106,7 @@ export async function listUnconfirmedAssignments(
         .select(['officiating_roles.name as role_name', slotRateCents.as('rate_cents')])
         .where('assignments.org_id', '=', org_id)
         .where(isUnconfirmed);
-    const sortKey = parseCursor(cursor, startSortKeySchema);
+    const sortKey = parseCursor(cursor, instantSortKeySchema);
     if (sortKey) query = query.where(sql<SqlBool>`(assignments.starts_at, assignments.id) > (${sql.join(sortKey)})`);
     const rows = await query
         .orderBy('assignments.starts_at')

@@ -1,22 +1,19 @@
 import { type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
-import { z } from 'zod';
 import type { Database } from '../../config/database.js';
 import type { DB } from '../../db/schema.generated.js';
-import { idSchema, instantInputSchema } from '../../schemas/common.schema.js';
+import { instantSortKeySchema } from '../../schemas/common.schema.js';
 import type { OwnStubListQuery, PayStub, StubListQuery } from '../../schemas/stub.schema.js';
 import { createPage, type Page, parseCursor } from '../../utils/pagination.js';
 import { matchesPayee } from './payees.js';
 
 type StubQuery = SelectQueryBuilder<DB, 'pay_stubs', object>;
 
-const sortKeySchema = z.tuple([instantInputSchema, idSchema]);
-
 async function getNewestFirstPage(
     query: StubQuery,
     sortColumn: 'issued_at' | 'created_at',
     { cursor, limit }: { cursor?: string; limit: number }
 ): Promise<Page<PayStub>> {
-    const sortKey = parseCursor(cursor, sortKeySchema);
+    const sortKey = parseCursor(cursor, instantSortKeySchema);
     const pageQuery = sortKey ? query.where(sql<SqlBool>`(${sql.ref(sortColumn)}, id) < (${sql.join(sortKey)})`) : query;
     const stubs = await pageQuery
         .selectAll()
