@@ -1,0 +1,1 @@
+export { AssignerTabs as default } from '../../../src/components/shell/AssignerTabs';

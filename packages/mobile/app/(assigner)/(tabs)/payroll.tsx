@@ -1,0 +1,1 @@
+export { PayrollScreen as default } from '../../../src/components/payroll/PayrollScreen';

@@ -1,0 +1,1 @@
+export { OfficialTabs as default } from '../../../src/components/shell/OfficialTabs';

@@ -1,0 +1,3 @@
+export { GroupStack as default } from '../../src/components/shell/GroupStack';
+
+export const unstable_settings = { anchor: '(tabs)' };

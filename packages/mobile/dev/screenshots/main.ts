@@ -1,0 +1,52 @@
+import { execFileSync } from 'node:child_process';
+import { mkdir, readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { chromium } from 'playwright-core';
+import { captureScene } from './captureScene';
+import { startDevServer } from './devServer';
+import type { Scene } from './scene';
+import { serveWebBuild } from './webBuild';
+
+const USAGE = 'Usage: npm run screenshots -- DIRECTORY [--group NAME] [--only PATTERN] [--app-url URL]';
+const SCENES_DIRECTORY = path.join(__dirname, 'scenes');
+const CHROMIUM_FLAGS = ['--disable-gpu', '--disable-quic', '--disable-background-networking', '--disable-component-update'];
+
+async function loadScenes(group: string | undefined, namePattern: RegExp): Promise<Scene[]> {
+    const fileNames = group ? [`${group}.ts`] : await readdir(SCENES_DIRECTORY);
+    const modules: { scenes: Scene[] }[] = await Promise.all(fileNames.map((name) => import(path.join(SCENES_DIRECTORY, name))));
+    return modules.flatMap(({ scenes }) => scenes).filter(({ name }) => namePattern.test(name));
+}
+
+function findChromium(): string {
+    return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+}
+
+async function captureScreenshots(): Promise<void> {
+    const { positionals, values } = parseArgs({
+        allowPositionals: true,
+        options: { group: { type: 'string' }, only: { type: 'string', default: '' }, 'app-url': { type: 'string' } },
+    });
+    const [outputDirectory] = positionals;
+    if (!outputDirectory) throw new Error(USAGE);
+    await mkdir(outputDirectory, { recursive: true });
+
+    const scenes = await loadScenes(values.group, new RegExp(values.only));
+    const appUrl = values['app-url'] ?? (await serveWebBuild());
+    const browser = await chromium.launch({ executablePath: findChromium(), args: CHROMIUM_FLAGS });
+    const server = await startDevServer({ withDemoData: true });
+    try {
+        for (const scene of scenes) {
+            const errors = await captureScene(scene, { browser, server, appUrl, outputDirectory });
+            console.log(errors.length === 0 ? `ok      ${scene.name}` : `FAILED  ${scene.name}\n${errors.join('\n')}`);
+            if (errors.length > 0) process.exitCode = 1;
+        }
+    } finally {
+        await Promise.all([browser.close(), server.stop()]);
+    }
+}
+
+captureScreenshots().catch((error: unknown) => {
+    console.error(error);
+    process.exit(1);
+});

@@ -1,0 +1,53 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { layout } from '../../styles/layout';
+import { MAX_CONTENT_WIDTH, spacing } from '../../styles/theme';
+import { FAB_CLEARANCE } from './Fab';
+import { NextPageState, type PagedQueryStatus } from './NextPageState';
+import { QueryState } from './QueryState';
+
+interface ScreenListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData'> {
+    /** Undefined while `query` has no data. */
+    items: Item[] | undefined;
+    /** Supplies the loading and error states, and the next page. */
+    query?: PagedQueryStatus;
+    /** Shown above the items, spaced evenly. */
+    header?: ReactNode;
+    empty?: ReactElement;
+    hasFab?: boolean;
+    isRefreshable?: boolean;
+}
+
+/** A virtualized list with pull-to-refresh, paging, and its loading, error and empty states. */
+export function ScreenList<Item>(props: ScreenListProps<Item>): ReactElement {
+    const { items, query, header, empty, hasFab, isRefreshable = true, ...listProps } = props;
+    const insets = useSafeAreaInsets();
+    const refreshControl = useRefreshControl();
+    const paddingBottom = (hasFab ? FAB_CLEARANCE : spacing.lg) + insets.bottom;
+    return (
+        <View style={styles.container}>
+            <FlashList
+                {...listProps}
+                data={items}
+                ListHeaderComponent={<View style={header ? [layout.stack, styles.header] : undefined}>{header}</View>}
+                ListEmptyComponent={!items && query ? <QueryState query={query} /> : empty}
+                ListFooterComponent={items && query ? <NextPageState query={query} /> : null}
+                onEndReached={() => query?.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
+                onEndReachedThreshold={1}
+                refreshControl={isRefreshable ? refreshControl : undefined}
+                maintainVisibleContentPosition={{ disabled: true }}
+                keyboardShouldPersistTaps="handled"
+                keyboardDismissMode="on-drag"
+                contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom }}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+    header: { paddingBottom: spacing.md },
+});

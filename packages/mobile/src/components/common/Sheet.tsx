@@ -1,0 +1,102 @@
+import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, type ReactElement, type ReactNode, useEffect } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '../../styles/layout';
+import { radius, spacing, useAppTheme } from '../../styles/theme';
+import { AppText } from './AppText';
+
+/** True inside a sheet, where a text input must report its focus to the sheet. */
+export const InSheetContext = createContext(false);
+
+export interface SheetProps {
+    title: string;
+    subtitle?: string;
+    onClose: () => void;
+    /** Turn off for content with vertical gestures of its own, such as a picker wheel. */
+    isContentDraggable?: boolean;
+    children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+    return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.55} accessibilityLabel="Close" />;
+}
+
+function useHardwareBack(onBack: () => void): void {
+    useEffect(() => {
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            onBack();
+            return true;
+        });
+        return () => subscription.remove();
+    }, [onBack]);
+}
+
+export function SheetTitle({ title, subtitle }: Pick<SheetProps, 'title' | 'subtitle'>): ReactElement {
+    return (
+        <View>
+            <AppText variant="heading" role="heading">
+                {title}
+            </AppText>
+            {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+        </View>
+    );
+}
+
+interface SheetFrameProps extends Pick<SheetProps, 'onClose' | 'isContentDraggable' | 'children'> {
+    /** Without snap points, the sheet takes the height of its content. */
+    snapPoints?: string[];
+}
+
+export function SheetFrame({ onClose, snapPoints, isContentDraggable = true, children }: SheetFrameProps): ReactElement {
+    const { colors } = useAppTheme();
+    const insets = useSafeAreaInsets();
+    useHardwareBack(onClose);
+    // The keyboard of the screen beneath would cover the sheet.
+    useEffect(() => Keyboard.dismiss(), []);
+    return (
+        <Portal>
+            <View style={StyleSheet.absoluteFill} aria-modal onAccessibilityEscape={onClose}>
+                <BottomSheet
+                    accessible={false}
+                    enablePanDownToClose
+                    enableContentPanningGesture={isContentDraggable}
+                    enableDynamicSizing={!snapPoints}
+                    snapPoints={snapPoints}
+                    topInset={insets.top + spacing.lg}
+                    keyboardBlurBehavior="restore"
+                    onClose={onClose}
+                    backdropComponent={Backdrop}
+                    backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
+                    handleIndicatorStyle={[styles.handle, { backgroundColor: colors.outline }]}
+                >
+                    <InSheetContext value>{children}</InSheetContext>
+                </BottomSheet>
+            </View>
+        </Portal>
+    );
+}
+
+/**
+ * A bottom sheet as tall as its content, open while it is mounted. Its children render in a portal, outside the
+ * screen's own contexts, so a text input in it keeps its value in a form Controller or in its own component.
+ */
+export function Sheet({ title, subtitle, children, ...frameProps }: SheetProps): ReactElement {
+    const insets = useSafeAreaInsets();
+    return (
+        <SheetFrame {...frameProps}>
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View style={[layout.column, layout.stack, { paddingBottom: spacing.lg + insets.bottom }]}>
+                    <SheetTitle title={title} subtitle={subtitle} />
+                    {children}
+                </View>
+            </BottomSheetScrollView>
+        </SheetFrame>
+    );
+}
+
+const styles = StyleSheet.create({
+    background: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+    handle: { width: 36 },
+});

@@ -1,0 +1,44 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, type TextInputProps } from 'react-native';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+import { type Focusable, PlainInput } from './PlainInput';
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+    onInputRef?: (input: Focusable | null) => void;
+}
+
+export function TextField({ label, error, hint, onInputRef, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactElement {
+    const inputRef = useRef<Focusable | null>(null);
+    const [isFocused, setIsFocused] = useState(false);
+    return (
+        <FieldFrame
+            {...{ label, error, hint, isFocused }}
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => inputRef.current?.focus()}
+        >
+            <PlainInput
+                aria-label={label}
+                returnKeyType={inputProps.multiline ? 'default' : 'done'}
+                style={inputProps.multiline && styles.multiline}
+                {...inputProps}
+                onInputRef={(input) => {
+                    inputRef.current = input;
+                    onInputRef?.(input);
+                }}
+                onFocus={(event) => {
+                    setIsFocused(true);
+                    onFocus?.(event);
+                }}
+                onBlur={(event) => {
+                    setIsFocused(false);
+                    onBlur?.(event);
+                }}
+            />
+        </FieldFrame>
+    );
+}
+
+const styles = StyleSheet.create({
+    multiline: { minHeight: 66, textAlignVertical: 'top' },
+});

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+    style?: StyleProp<ViewStyle>;
+}
+
+/** A button of any shape that dims while it is pressed. */
+export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+    return <Pressable role="button" style={({ pressed }) => [style, pressed && styles.pressed]} {...pressableProps} />;
+}
+
+const styles = StyleSheet.create({
+    pressed: { opacity: 0.6 },
+});

@@ -1,0 +1,72 @@
+import { type Href, router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { type RoleView, viewChosen } from '../../state/preferences/preferencesSlice';
+import {
+    selectAssignerOrganizations,
+    selectCurrentOrganization,
+    selectCurrentRole,
+    selectOfficialOrganizations,
+    selectOpenInvites,
+} from '../../state/session/memberSelectors';
+import { playSelectionHaptic } from '../../utils/haptics';
+import { Button, ListRow, OptionRow, Section, Sheet } from '../common';
+
+export function ViewSwitcherSheet({ onClose }: { onClose: () => void }): ReactElement {
+    const dispatch = useAppDispatch();
+    const role = useAppSelector(selectCurrentRole);
+    const currentOrganization = useAppSelector(selectCurrentOrganization);
+    const officialOrganizations = useAppSelector(selectOfficialOrganizations);
+    const assignerOrganizations = useAppSelector(selectAssignerOrganizations);
+    const invites = useAppSelector(selectOpenInvites);
+
+    function chooseView(view: RoleView): void {
+        playSelectionHaptic();
+        onClose();
+        dispatch(viewChosen(view));
+    }
+
+    function openRoute(href: Href): void {
+        onClose();
+        router.push(href);
+    }
+
+    return (
+        <Sheet title="Use Whistlebook as" onClose={onClose}>
+            <View>
+                {officialOrganizations.length > 0 && (
+                    <OptionRow
+                        label="Official"
+                        description={officialOrganizations.map(({ name }) => name).join(', ')}
+                        isSelected={role === 'official'}
+                        onPress={() => chooseView({ role: 'official' })}
+                    />
+                )}
+                {assignerOrganizations.map(({ id, name }) => (
+                    <OptionRow
+                        key={id}
+                        label="Assigner"
+                        description={name}
+                        isSelected={role === 'assigner' && id === currentOrganization?.id}
+                        onPress={() => chooseView({ role: 'assigner', orgId: id })}
+                    />
+                ))}
+            </View>
+            {invites.length > 0 && (
+                <Section title="Invites">
+                    {invites.map(({ membership, organization }) => (
+                        <ListRow
+                            key={membership.id}
+                            icon="email-outline"
+                            title={organization.name}
+                            subtitle={`Invited you as an ${membership.role}`}
+                            onPress={() => openRoute({ pathname: '/invite/[id]', params: { id: membership.id } })}
+                        />
+                    ))}
+                </Section>
+            )}
+            <Button variant="outlined" icon="plus" label="Create organization" onPress={() => openRoute('/organization/new')} />
+        </Sheet>
+    );
+}

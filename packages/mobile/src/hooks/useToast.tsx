@@ -1,0 +1,63 @@
+import { createContext, type ReactElement, type ReactNode, use, useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../components/common/AppText';
+import type { Action } from '../components/common/Notice';
+import { MAX_CONTENT_WIDTH, radius, spacing } from '../styles/theme';
+import { typography } from '../styles/typography';
+
+const SHORT_DURATION_MS = 4000;
+const LONG_DURATION_MS = 10_000;
+// Clears a tab bar or a footer button.
+const BOTTOM_OFFSET = 72;
+
+type ShowToast = (message: string, action?: Action) => void;
+
+interface Toast {
+    id: number;
+    message: string;
+    action?: Action;
+}
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+    const insets = useSafeAreaInsets();
+    const [toast, setToast] = useState<Toast | null>(null);
+    const showToast = useCallback<ShowToast>((message, action) => {
+        setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, action }));
+    }, []);
+
+    return (
+        <ToastContext value={showToast}>
+            {children}
+            {toast && (
+                <Snackbar
+                    key={toast.id}
+                    visible
+                    duration={toast.action || toast.message.length > 60 ? LONG_DURATION_MS : SHORT_DURATION_MS}
+                    action={toast.action && { ...toast.action, labelStyle: typography.bodyStrong }}
+                    onDismiss={() => setToast((current) => (current === toast ? null : current))}
+                    wrapperStyle={[styles.wrapper, { paddingBottom: 0, bottom: insets.bottom + BOTTOM_OFFSET }]}
+                    style={styles.toast}
+                >
+                    <AppText variant="secondaryMedium" color="inverseOnSurface">
+                        {toast.message}
+                    </AppText>
+                </Snackbar>
+            )}
+        </ToastContext>
+    );
+}
+
+export function useToast(): ShowToast {
+    const showToast = use(ToastContext);
+    if (!showToast) throw new Error('useToast must be called inside ToastProvider');
+    return showToast;
+}
+
+const styles = StyleSheet.create({
+    wrapper: { maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+    toast: { marginHorizontal: spacing.lg, borderRadius: radius.control },
+});

@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+/** Increment when the shape of a cached value changes; caches of other versions are dropped. */
+const CACHE_FORMAT_VERSION = 1;
+const KEY_PREFIX = 'cache/';
+// Android cannot read back a value over about 2 MB. A UTF-16 code unit takes at most 3 bytes.
+const MAX_CHUNK_LENGTH = 300_000;
+
+export type CacheName = 'sync' | 'syncedAt' | 'dashboard';
+
+interface CacheHeader {
+    version: number;
+    userId: string;
+    chunkCount: number;
+}
+
+function getChunkKey(name: CacheName, index: number): string {
+    return `${KEY_PREFIX}${name}/${index}`;
+}
+
+function splitText(text: string): string[] {
+    const chunks: string[] = [];
+    for (let start = 0; start < text.length;) {
+        const splitsSurrogatePair = (text.codePointAt(start + MAX_CHUNK_LENGTH - 1) ?? 0) > 0xffff;
+        const end = start + MAX_CHUNK_LENGTH + (splitsSurrogatePair ? 1 : 0);
+        chunks.push(text.slice(start, end));
+        start = end;
+    }
+    return chunks;
+}
+
+/** A failed write is ignored: it only costs the next offline start its data. */
+export async function writeCache(name: CacheName, userId: string, value: unknown): Promise<void> {
+    const chunks = splitText(JSON.stringify(value));
+    const header: CacheHeader = { version: CACHE_FORMAT_VERSION, userId, chunkCount: chunks.length };
+    const entries = chunks.map((chunk, index): [string, string] => [getChunkKey(name, index), chunk]);
+    await AsyncStorage.multiSet([...entries, [KEY_PREFIX + name, JSON.stringify(header)]]).catch(() => undefined);
+}
+
+/** Returns null if the value is missing or unreadable, or belongs to another user or format version. */
+export async function readCache<Value>(name: CacheName, userId: string): Promise<Value | null> {
+    try {
+        const header: CacheHeader | null = JSON.parse((await AsyncStorage.getItem(KEY_PREFIX + name)) ?? 'null');
+        if (header?.version !== CACHE_FORMAT_VERSION || header.userId !== userId) return null;
+        const entries = await AsyncStorage.multiGet(
+            Array.from({ length: header.chunkCount }, (_, index) => getChunkKey(name, index))
+        );
+        return JSON.parse(entries.map(([, chunk]) => chunk).join(''));
+    } catch {
+        return null;
+    }
+}
+
+export async function clearCache(): Promise<void> {
+    const keys = await AsyncStorage.getAllKeys();
+    await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX)));
+}

@@ -1,0 +1,43 @@
+import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
+import { type ApiFailure, isRetryable, UNEXPECTED_FAILURE } from '../../services/apiFailure';
+import { describeHttpError, getRouteTemplate } from '../../services/httpClient';
+import type { AppServices } from '../../services/types';
+import { selectToken, type SessionRoot, sessionEnded } from '../session/sessionSlice';
+import { accessLost, connectionChanged } from '../sync/syncSlice';
+
+export interface ThunkExtra {
+    services: AppServices;
+    httpClient: AxiosInstance;
+}
+
+export interface RequestContext {
+    dispatch: (action: { type: string }) => unknown;
+    getState: () => SessionRoot;
+    extra: ThunkExtra;
+}
+
+export type RequestResult<Data> = { response: AxiosResponse<Data> } | { error: ApiFailure };
+
+function handleFailure(failure: ApiFailure, config: AxiosRequestConfig, { dispatch, extra }: RequestContext): void {
+    dispatch(connectionChanged({ isOffline: failure.code === 'unreachable' || failure.code === 'service_unavailable' }));
+    if (failure.code === 'unauthenticated') dispatch(sessionEnded());
+    if (failure.code === 'membership_revoked' || failure.code === 'role_required') dispatch(accessLost());
+    if (isRetryable(failure)) extra.services.crashReporter.recordError(new Error(getRouteTemplate(config)));
+}
+
+/** Sends every request of the app: adds the token, tracks the connection, and reacts to 401 and 403. */
+export async function sendRequest<Data>(config: AxiosRequestConfig, context: RequestContext): Promise<RequestResult<Data>> {
+    const token = selectToken(context.getState());
+    const headers = { ...config.headers, Authorization: token ? `Bearer ${token}` : undefined };
+    const result = await context.extra.httpClient.request<Data>({ ...config, headers }).then(
+        (response) => ({ response }),
+        (error: unknown) => ({ error: describeHttpError(error) })
+    );
+
+    // The answer belongs to a session that has ended since.
+    if (selectToken(context.getState()) !== token) return { error: UNEXPECTED_FAILURE };
+
+    if ('error' in result) handleFailure(result.error, config, context);
+    else context.dispatch(connectionChanged({ isOffline: false }));
+    return result;
+}

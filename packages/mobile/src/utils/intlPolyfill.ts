@@ -1,0 +1,2 @@
+// Only iOS needs a polyfill: see intlPolyfill.ios.ts.
+export {};

@@ -1,0 +1,3 @@
+import type { MemberRole } from '../state/api/endpoints.generated';
+
+export const MEMBER_ROLE_LABELS: Record<MemberRole, string> = { official: 'Official', assigner: 'Assigner' };

@@ -1,0 +1,21 @@
+const numberFormat = new Intl.NumberFormat('en-US');
+
+export function formatNumber(value: number): string {
+    return numberFormat.format(value);
+}
+
+/** "1 game", "2,692 games" */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+    return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the parts that have text: "Referee · $45.00". */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+    return parts.filter(Boolean).join(' · ');
+}
+
+export function getInitials(name: string): string {
+    const words = name.trim().split(/\s+/);
+    const outerWords = words.filter((_, index) => index === 0 || index === words.length - 1);
+    return outerWords.map(([firstCharacter = '']) => firstCharacter.toUpperCase()).join('');
+}
