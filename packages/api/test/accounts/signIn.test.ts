@@ -56,6 +56,14 @@ describe('POST /auth/code', () => {
         await verifyCode(email, extractSignInCode(server.mailer.messages.at(-1))).expect(400);
     });
 
+    it('holds no lock on the address while the mail is pending', async () => {
+        const email = generateEmail();
+        vi.spyOn(server.mailer, 'send').mockImplementation(async (message) => {
+            await verifyCode(email, extractSignInCode(message)).expect(200);
+        });
+        await requestCode(email).expect(204);
+    });
+
     it('sends 5 of 20 concurrently requested codes', async () => {
         const email = generateEmail();
         await requestCodes(email, 20);

@@ -76,6 +76,15 @@ describe('the request tables', () => {
     });
 });
 
+describe('hashTables', () => {
+    it('detects an updated row', async () => {
+        const user = await createUser(server);
+        const previousHashes = await hashTables(server);
+        await user.api.patch('/me').send({ notifications_enabled: false }).expect(200);
+        expect(await hashTables(server)).not.toEqual(previousHashes);
+    });
+});
+
 describe('a signed-out stranger', () => {
     it.each(Object.keys(publicRequests))('may call %s', async (operationId) => {
         const response = await sendValidRequest(server.createClient(), operationId);
