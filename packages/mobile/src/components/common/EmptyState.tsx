@@ -30,7 +30,11 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
                     {message}
                 </AppText>
             ) : null}
-            {action && <Button label={action.label} onPress={action.onPress} />}
+            {action && (
+                <View style={styles.action}>
+                    <Button label={action.label} onPress={action.onPress} />
+                </View>
+            )}
             {children}
         </View>
     );
@@ -45,6 +49,7 @@ const styles = StyleSheet.create({
         paddingVertical: 48,
         paddingHorizontal: spacing.sm,
     },
+    action: { minWidth: 200, marginTop: spacing.sm },
     iconCircle: {
         width: 96,
         height: 96,
