@@ -44,11 +44,11 @@ describe('GET /dashboard', () => {
     });
 
     it.each([
-        ['has just ended', -1.5, 0],
-        ['is in progress', -1, 1],
-        ['starts in exactly 14 days', 14 * 24, 1],
-        ['starts after 14 days', 14 * 24 + 1, 0],
-    ])('decides whether to count a game that %s (%f hours): %i', async (_timing, hourCount, expectedCount) => {
+        ['omits a game that has just ended', -1.5, 0],
+        ['counts a game in progress', -1, 1],
+        ['counts a game that starts in exactly 14 days', 14 * 24, 1],
+        ['omits a game that starts after 14 days', 14 * 24 + 1, 0],
+    ])('%s', async (_title, hourCount, expectedCount) => {
         await createOpenGame(hourCount);
         expect(await getDashboard()).toMatchObject({ game_count: expectedCount, counts: { unfilled: expectedCount } });
     });

@@ -1,15 +1,12 @@
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
-import { z } from 'zod';
 import type { AssignmentStatus } from '../../db/schema.generated.js';
-import { idSchema, instantInputSchema } from '../../schemas/common.schema.js';
+import { instantSortKeySchema } from '../../schemas/common.schema.js';
 import type { GameDay, GameFilter, GameListQuery, GameSummary } from '../../schemas/game.schema.js';
 import { groupBy, sumBy } from '../../utils/collections.js';
 import { createPage, type Page, parseCursor } from '../../utils/pagination.js';
 import { addDays, getLocalDate, getStartOfDay } from '../../utils/time.js';
 import { hasOpenSlots, isAtVenue, isFlagged, isInLeague, needsCompletion, openSlotCount } from './gameConditions.js';
 import type { ScheduleScope } from './scope.js';
-
-const sortKeySchema = z.tuple([instantInputSchema, idSchema]);
 
 const slotStatuses = sql<AssignmentStatus[]>`ARRAY(
     SELECT assignments.status::text FROM assignments
@@ -48,7 +45,7 @@ export async function getGamePage(
     conditions: Expression<SqlBool>[],
     { cursor, limit }: { cursor?: string; limit: number }
 ): Promise<Page<GameSummary>> {
-    const sortKey = parseCursor(cursor, sortKeySchema);
+    const sortKey = parseCursor(cursor, instantSortKeySchema);
     const cursorConditions = sortKey ? [sql<boolean>`(games.starts_at, games.id) > (${sql.join(sortKey)})`] : [];
     const games = await db
         .selectFrom('games')

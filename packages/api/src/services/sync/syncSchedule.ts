@@ -3,16 +3,14 @@ import type { Database } from '../../config/database.js';
 import { anyOf } from '../../db/operators.js';
 import type { CrewAssignment, Sync } from '../../schemas/sync.schema.js';
 import { toZonedTime } from '../../utils/time.js';
+import { isAnswerable, isAwaitingStub } from '../assignments/assignmentConditions.js';
 import { type AssignmentView, loadAssignmentsWhere } from '../assignments/assignmentView.js';
 
 const HISTORY_MONTH_COUNT = 12;
 
 // A canceled game stays on the schedule of those who were pending or accepted on it.
 const isOnSchedule = sql<boolean>`(assignments.is_current AND assignments.status_before_removal IS DISTINCT FROM 'declined')`;
-const isAnswerable = sql<boolean>`(assignments.status = 'pending' AND (assignments.game_status = 'scheduled' OR assignments.worked))`;
-const isUnpaid = sql<boolean>`(
-    assignments.paid_stub_id IS NULL AND (assignments.earned_cents > 0 OR assignments.cancellation_fee_cents > 0)
-)`;
+
 const nameForCrew = sql<string | null>`CASE WHEN users.id IS NOT NULL THEN coalesce(users.display_name, 'Official') END`;
 
 function loadOwnRows(db: Database, userId: string, orgIds: string[], now: Date): Promise<AssignmentView[]> {
@@ -21,7 +19,7 @@ function loadOwnRows(db: Database, userId: string, orgIds: string[], now: Date):
         eb.and([
             eb('assignments.user_id', '=', userId),
             eb('assignments.org_id', '=', anyOf(orgIds)),
-            eb.or([eb('assignments.starts_at', '>=', historyStart).and(isOnSchedule), isAnswerable, isUnpaid]),
+            eb.or([eb('assignments.starts_at', '>=', historyStart).and(isOnSchedule), isAnswerable, isAwaitingStub]),
         ])
     );
 }
