@@ -1,6 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { Logger as WorkerLogger, run, type RunnerOptions } from 'graphile-worker';
 import { sql } from 'kysely';
+import type { Logger } from 'pino';
 import { createPool, type Database } from '../config/database.js';
 import type { AppContext } from '../context.js';
 import { type BackgroundService, startLoop, withTimeout } from '../utils/async.js';
@@ -24,7 +25,7 @@ async function releaseStaleLocks(db: Database): Promise<void> {
 }
 
 /** Forwards only the error objects: the library's own messages quote error messages, which can hold addresses. */
-function createWorkerLogger({ logger }: AppContext): WorkerLogger {
+function createWorkerLogger(logger: Logger): WorkerLogger {
     return new WorkerLogger(() => (level, _message, meta) => {
         // Tasks log their own failures.
         if (level === 'error' && !meta?.failure) logger.warn({ err: meta?.error ?? meta?.fatalError }, 'Job runner error');
@@ -32,11 +33,12 @@ function createWorkerLogger({ logger }: AppContext): WorkerLogger {
 }
 
 /** Runs jobs until `signal` aborts, or until the runner shuts itself down because it could not record a job's result. */
-async function runJobs(options: RunnerOptions, signal: AbortSignal): Promise<void> {
+async function runJobs(options: RunnerOptions, logger: Logger, signal: AbortSignal): Promise<void> {
     const events = new EventEmitter();
     const runner = await run({ ...options, events });
     try {
         await once(events, 'pool:gracefulShutdown', { signal });
+        logger.warn('Job runner is restarting');
     } catch (error) {
         if (!signal.aborted) throw error;
     } finally {
@@ -52,7 +54,7 @@ export function startJobRunner(context: AppContext, databaseUrl: string): Backgr
         taskList: createTaskList(context),
         crontab: CRONTAB,
         concurrency: JOB_CONCURRENCY,
-        logger: createWorkerLogger(context),
+        logger: createWorkerLogger(context.logger),
         // The library's signal handler would end the process before HTTP requests finish.
         noHandleSignals: true,
         // Without batching, a failure to record a job's result is an unhandled rejection.
@@ -60,7 +62,7 @@ export function startJobRunner(context: AppContext, databaseUrl: string): Backgr
     };
     const onError = (error: unknown): void => context.logger.warn({ err: error }, 'Job runner interrupted');
     const loops = [
-        startLoop({ run: (signal) => runJobs(options, signal), delayMs: RESTART_DELAY_MS, onError }),
+        startLoop({ run: (signal) => runJobs(options, context.logger, signal), delayMs: RESTART_DELAY_MS, onError }),
         startLoop({ run: () => releaseStaleLocks(context.db), delayMs: STALE_LOCK_CHECK_INTERVAL_MS, onError }),
     ];
     return {

@@ -35,6 +35,15 @@ async function findReplyAddresses(
     return (actingAssigner ? [actingAssigner] : state.assigners).flatMap((assigner) => assigner.email ?? []);
 }
 
+async function isActiveMember({ db }: AppContext, { org_id, user_id }: NotificationPayload): Promise<boolean> {
+    const membership = await db
+        .selectFrom('memberships')
+        .select('id')
+        .where((eb) => eb.and({ org_id, user_id, status: 'active' }))
+        .executeTakeFirst();
+    return membership !== undefined;
+}
+
 /** Sends one message for the events of `payload` that are still true. Rejects if it has to be retried. */
 export async function deliverNotification(context: AppContext, payload: NotificationPayload): Promise<void> {
     const user = await context.db.selectFrom('users').selectAll().where('id', '=', payload.user_id).executeTakeFirst();
@@ -55,7 +64,8 @@ export async function deliverNotification(context: AppContext, payload: Notifica
     if (notification.notices.some((notice) => notice.stub)) {
         // The mail goes first, so that retrying it does not repeat the push.
         await sendMail();
-        await sendPush(context, user, notification);
+        // A revoked official cannot open the stub in the app.
+        if (await isActiveMember(context, payload)) await sendPush(context, user, notification);
         return;
     }
     const isPushDelivered = await sendPush(context, user, notification);

@@ -1,0 +1,182 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { createGame, createLeague, createMembership, type TestLeague } from '../support/factories.js';
+import { deliverMessages, discardQueuedJobs, getJobs, makeJobsDue, registerPushToken, runQueuedJobs } from '../support/jobs.js';
+import { issueFeeStub, queueEvents } from '../support/notificationFactories.js';
+import { setUpTestServer } from '../support/testServer.js';
+
+const server = setUpTestServer();
+let league: TestLeague;
+
+beforeEach(async () => {
+    await discardQueuedJobs(server);
+    league = await createLeague(server);
+});
+
+async function deliverWithPushResult(result: string) {
+    await registerPushToken(league.official);
+    await createGame(server, league);
+    return deliverMessages(server, league.official, { ...server.context, pushService: { send: async () => result } });
+}
+
+async function getPushToken() {
+    const user = await server.db
+        .selectFrom('users')
+        .select('push_id')
+        .where('id', '=', league.official.id)
+        .executeTakeFirstOrThrow();
+    return user.push_id;
+}
+
+async function disableNotifications() {
+    await league.official.api.patch('/me').send({ notifications_enabled: false }).expect(200);
+}
+
+async function runJobsWithFailingMailer() {
+    const send = async () => Promise.reject(new Error(`550 ${league.official.email} rejected`));
+    await runQueuedJobs(server, { ...server.context, mailer: { send } });
+}
+
+describe('a notification', () => {
+    it('goes only by push to a user with a token', async () => {
+        const token = await registerPushToken(league.official, 'android');
+        await createGame(server, league);
+        expect(await deliverMessages(server, league.official)).toMatchObject({
+            pushes: [{ token, platform: 'android' }],
+            mails: [],
+        });
+    });
+
+    it('goes by e-mail to a user without a token', async () => {
+        await createGame(server, league);
+        expect(await deliverMessages(server, league.official)).toMatchObject({
+            pushes: [],
+            mails: [
+                { subject: 'New game to answer – Valley Youth Soccer', text: expect.stringContaining('Wed, Mar 17, 12:00 PM') },
+            ],
+        });
+    });
+
+    it('goes by e-mail when no gateway is configured', async () => {
+        await registerPushToken(league.official);
+        await createGame(server, league);
+        const { mails } = await deliverMessages(server, league.official, { ...server.context, pushService: null });
+        expect(mails).toHaveLength(1);
+    });
+
+    it('goes by e-mail and keeps the token when the push fails', async () => {
+        expect((await deliverWithPushResult('failed')).mails).toHaveLength(1);
+        expect(await getPushToken()).not.toBeNull();
+    });
+
+    it('goes by e-mail and deletes the token when the token is dead', async () => {
+        expect((await deliverWithPushResult('token_invalid')).mails).toHaveLength(1);
+        expect(await getPushToken()).toBeNull();
+    });
+
+    it('is not sent while notifications are switched off', async () => {
+        await registerPushToken(league.official);
+        await disableNotifications();
+        await createGame(server, league);
+        expect(await deliverMessages(server, league.official)).toEqual({ pushes: [], mails: [] });
+    });
+
+    it('is sent on a later attempt when the mailer fails', async () => {
+        await createGame(server, league);
+        await runJobsWithFailingMailer();
+        await makeJobsDue(server);
+        expect((await deliverMessages(server, league.official)).mails).toHaveLength(1);
+    });
+
+    it('stores no address with a failed job', async () => {
+        await createGame(server, league);
+        await runJobsWithFailingMailer();
+        expect(await getJobs(server)).toMatchObject([{ attempts: 1, last_error: expect.not.stringContaining('@') }]);
+    });
+
+    it('escapes the users’ text in the HTML part', async () => {
+        await createGame(server, league, { venue_name: '<b>Park & "Ride"</b>' });
+        const { mails } = await deliverMessages(server, league.official);
+        expect(mails[0].html).toContain('&lt;b&gt;Park &amp; &quot;Ride&quot;&lt;/b&gt;');
+    });
+});
+
+describe('Reply-To', () => {
+    it('is the assigner who made the change', async () => {
+        await createMembership(server, league.orgId, league.otherOfficial, { role: 'assigner' });
+        await createGame(server, league);
+        expect((await deliverMessages(server, league.official)).mails[0].replyTo).toEqual([league.assigner.email]);
+    });
+
+    it('is every assigner for a scheduled reminder', async () => {
+        await createMembership(server, league.orgId, league.otherOfficial, { role: 'assigner' });
+        const game = await createGame(server, league);
+        await discardQueuedJobs(server);
+        await queueEvents(server, league, league.official, [{ type: 'answer_reminder', assignment_id: game.assignments[0].id }]);
+        const { mails } = await deliverMessages(server, league.official);
+        expect(new Set(mails[0].replyTo)).toEqual(new Set([league.assigner.email, league.otherOfficial.email]));
+    });
+
+    it('is the official for a decline', async () => {
+        const game = await createGame(server, league);
+        await league.official.api.post(`/assignments/${game.assignments[0].id}/decline`).expect(200);
+        expect((await deliverMessages(server, league.assigner)).mails[0].replyTo).toEqual([league.official.email]);
+    });
+});
+
+describe('an issued stub', () => {
+    it('is e-mailed with its lines and totals, in addition to the push', async () => {
+        await registerPushToken(league.official);
+        await issueFeeStub(league);
+        const { pushes, mails } = await deliverMessages(server, league.official);
+        expect(pushes).toHaveLength(1);
+        expect(mails[0].text).toContain('Travel <north>: $10.00\nGross: $10.00\nDues: -$2.50\nNet pay: $7.50');
+    });
+
+    it('is e-mailed, without a push, while notifications are switched off', async () => {
+        await registerPushToken(league.official);
+        await disableNotifications();
+        await issueFeeStub(league);
+        expect(await deliverMessages(server, league.official)).toMatchObject({
+            pushes: [],
+            mails: [{ to: league.official.email }],
+        });
+    });
+
+    it('is e-mailed, without a push, to a revoked official', async () => {
+        await registerPushToken(league.official);
+        await league.assigner.api.post(`/memberships/${league.official.membershipId}/revoke`).expect(200);
+        await issueFeeStub(league);
+        expect(await deliverMessages(server, league.official)).toMatchObject({
+            pushes: [],
+            mails: [{ to: league.official.email }],
+        });
+    });
+});
+
+describe('an invite', () => {
+    async function inviteOfficial() {
+        const email = `${randomUUID()}@example.com`;
+        const response = await league.assigner.api
+            .post('/memberships')
+            .send({ org_id: league.orgId, email, role: 'official' })
+            .expect(201);
+        return { id: response.body.id, email };
+    }
+
+    it('is e-mailed with the inviter, the organization and the role', async () => {
+        const { mails } = await deliverMessages(server, await inviteOfficial());
+        expect(mails).toMatchObject([
+            {
+                replyTo: [league.assigner.email],
+                text: expect.stringContaining('Alex Rivera invited you to join Valley Youth Soccer as an official.'),
+            },
+        ]);
+    });
+
+    it('is not e-mailed once it has been withdrawn', async () => {
+        const invite = await inviteOfficial();
+        await league.assigner.api.post(`/memberships/${invite.id}/revoke`).expect(200);
+        expect((await deliverMessages(server, invite)).mails).toEqual([]);
+    });
+});
