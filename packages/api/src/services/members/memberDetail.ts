@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../config/database.js';
 import type { AppContext } from '../../context.js';
 import type { MembershipDetail } from '../../schemas/membership.schema.js';
+import { isAwaitingStub } from '../assignments/assignmentConditions.js';
 import { getMembership } from './membershipQueries.js';
 
 const MAX_UPCOMING_GAME_COUNT = 10;
@@ -38,7 +39,7 @@ async function getOwedCents(db: Database, orgId: string, userId: string): Promis
         .select(sql<number>`coalesce(sum(earned_cents + cancellation_fee_cents), 0)`.as('owed_cents'))
         .where('org_id', '=', orgId)
         .where('user_id', '=', userId)
-        .where(sql<boolean>`paid_stub_id IS NULL AND (earned_cents > 0 OR cancellation_fee_cents > 0)`)
+        .where(isAwaitingStub)
         .executeTakeFirstOrThrow();
     return owed_cents;
 }
