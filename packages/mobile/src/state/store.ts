@@ -14,10 +14,19 @@ import { createListeners } from './listeners';
 import { navigationSlice } from './navigation/navigationSlice';
 import { notificationsSlice } from './notifications/notificationsSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
+import { organizationFilterSlice } from './schedule/organizationFilterSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { syncSlice } from './sync/syncSlice';
 
-const rootReducer = combineSlices(baseApi, navigationSlice, notificationsSlice, preferencesSlice, sessionSlice, syncSlice);
+const rootReducer = combineSlices(
+    baseApi,
+    navigationSlice,
+    notificationsSlice,
+    organizationFilterSlice,
+    preferencesSlice,
+    sessionSlice,
+    syncSlice
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
