@@ -10,6 +10,9 @@ const platformServices = Platform.OS === 'web' ? createBrowserServices() : creat
 registerApp({
     ...platformServices,
     pushService: createRecordedPushService(platformServices.apiUrl),
-    crashReporter: { recordError: (error) => console.info('Crash report:', error.message) },
+    crashReporter: {
+        recordError: (error) => console.info('Crash report:', error),
+        recordApiFailure: (routeTemplate) => console.info('API failure report:', routeTemplate),
+    },
     SignInAccessory: createDemoSignIn(platformServices.apiUrl),
 });

@@ -12,6 +12,8 @@ interface CacheHeader {
     version: number;
     userId: string;
     chunkCount: number;
+    /** Detects a write that was interrupted between chunks. */
+    textLength: number;
 }
 
 function getChunkKey(name: CacheName, index: number): string {
@@ -31,8 +33,9 @@ function splitText(text: string): string[] {
 
 /** A failed write is ignored: it only costs the next offline start its data. */
 export async function writeCache(name: CacheName, userId: string, value: unknown): Promise<void> {
-    const chunks = splitText(JSON.stringify(value));
-    const header: CacheHeader = { version: CACHE_FORMAT_VERSION, userId, chunkCount: chunks.length };
+    const text = JSON.stringify(value);
+    const chunks = splitText(text);
+    const header: CacheHeader = { version: CACHE_FORMAT_VERSION, userId, chunkCount: chunks.length, textLength: text.length };
     const entries = chunks.map((chunk, index): [string, string] => [getChunkKey(name, index), chunk]);
     await AsyncStorage.multiSet([...entries, [KEY_PREFIX + name, JSON.stringify(header)]]).catch(() => undefined);
 }
@@ -45,7 +48,8 @@ export async function readCache<Value>(name: CacheName, userId: string): Promise
         const entries = await AsyncStorage.multiGet(
             Array.from({ length: header.chunkCount }, (_, index) => getChunkKey(name, index))
         );
-        return JSON.parse(entries.map(([, chunk]) => chunk).join(''));
+        const text = entries.map(([, chunk]) => chunk).join('');
+        return text.length === header.textLength ? JSON.parse(text) : null;
     } catch {
         return null;
     }

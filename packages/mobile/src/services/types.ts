@@ -39,6 +39,8 @@ export interface PushService {
 
 export interface CrashReporter {
     recordError(error: Error): void;
+    /** `routeTemplate` holds no id or value, as in "POST /games/:id/cancel". */
+    recordApiFailure(routeTemplate: string): void;
 }
 
 export interface PickedFile {

@@ -31,7 +31,7 @@ function createTestServices(initialSession: StoredSession | null) {
             clear: async () => void (session = null),
         },
         pushService: createRecordedPushService(API_URL),
-        crashReporter: { recordError: jest.fn() },
+        crashReporter: { recordError: jest.fn(), recordApiFailure: jest.fn() },
         files: { sharePdf: jest.fn(), shareCsv: jest.fn(), pickSpreadsheet: jest.fn() },
         DateTimePicker: TextDateTimePicker,
     };

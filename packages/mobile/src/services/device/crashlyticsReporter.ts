@@ -1,8 +1,22 @@
 import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
 import type { CrashReporter } from '../types';
 
+/** Keeps the type and the stack frames of `error`. Its message can quote an address, a name or an amount. */
+function removeErrorMessage(error: unknown): Error {
+    if (!(error instanceof Error)) return new Error('A value that is not an Error was thrown');
+    const report = new Error(error.name);
+    report.stack = error.stack?.replace(`${error.name}: ${error.message}`, error.name);
+    return report;
+}
+
 export function createCrashlyticsReporter(): CrashReporter {
-    // This also installs Crashlytics's handlers for uncaught errors and unhandled rejections.
+    // getCrashlytics() installs the handler that records uncaught errors.
     const crashlytics = getCrashlytics();
-    return { recordError: (error) => recordError(crashlytics, error) };
+    const recordUncaughtError = ErrorUtils.getGlobalHandler();
+    ErrorUtils.setGlobalHandler((error, isFatal) => recordUncaughtError(removeErrorMessage(error), isFatal));
+
+    return {
+        recordError: (error) => recordError(crashlytics, removeErrorMessage(error)),
+        recordApiFailure: (routeTemplate) => recordError(crashlytics, new Error(routeTemplate), routeTemplate),
+    };
 }

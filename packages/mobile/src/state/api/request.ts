@@ -3,7 +3,7 @@ import { type ApiFailure, isRetryable, UNEXPECTED_FAILURE } from '../../services
 import { describeHttpError, getRouteTemplate } from '../../services/httpClient';
 import type { AppServices } from '../../services/types';
 import { selectToken, type SessionRoot, sessionEnded } from '../session/sessionSlice';
-import { accessLost, connectionChanged } from '../sync/syncSlice';
+import { accessLost, connectionChanged, selectIsOffline, type SyncRoot } from '../sync/syncSlice';
 
 export interface ThunkExtra {
     services: AppServices;
@@ -12,17 +12,19 @@ export interface ThunkExtra {
 
 export interface RequestContext {
     dispatch: (action: { type: string }) => unknown;
-    getState: () => SessionRoot;
+    getState: () => SessionRoot & SyncRoot;
     extra: ThunkExtra;
 }
 
 export type RequestResult<Data> = { response: AxiosResponse<Data> } | { error: ApiFailure };
 
-function handleFailure(failure: ApiFailure, config: AxiosRequestConfig, { dispatch, extra }: RequestContext): void {
+function handleFailure(failure: ApiFailure, config: AxiosRequestConfig, { dispatch, getState, extra }: RequestContext): void {
+    // While offline, every retry fails; only the first failure is reported.
+    if (isRetryable(failure) && !selectIsOffline(getState()))
+        extra.services.crashReporter.recordApiFailure(getRouteTemplate(config));
     dispatch(connectionChanged({ isOffline: failure.code === 'unreachable' || failure.code === 'service_unavailable' }));
     if (failure.code === 'unauthenticated') dispatch(sessionEnded());
     if (failure.code === 'membership_revoked' || failure.code === 'role_required') dispatch(accessLost());
-    if (isRetryable(failure)) extra.services.crashReporter.recordError(new Error(getRouteTemplate(config)));
 }
 
 /** Sends every request of the app: adds the token, tracks the connection, and reacts to 401 and 403. */

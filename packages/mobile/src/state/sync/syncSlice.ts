@@ -18,6 +18,10 @@ interface SyncState {
     isOffline: boolean;
 }
 
+export interface SyncRoot {
+    sync: SyncState;
+}
+
 const initialState: SyncState = { snapshot: null, syncedAt: null, failure: null, isOffline: false };
 
 export const syncSlice = createSlice({
