@@ -39,9 +39,10 @@ const config: ExpoConfig = {
         ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: NAVY }],
         ['expo-notifications', { icon: './assets/notification-icon.png', color: AMBER, defaultChannel: 'default' }],
         '@react-native-community/datetimepicker',
-        '@react-native-firebase/app',
+        // Static frameworks, which Expo's modules use, need Firebase from CocoaPods in place of Swift Package Manager.
+        ['@react-native-firebase/app', { ios: { disableSPM: true } }],
         '@react-native-firebase/crashlytics',
-        ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+        ['expo-build-properties', { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } }],
     ],
     experiments: { typedRoutes: true },
 };
