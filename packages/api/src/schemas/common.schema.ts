@@ -53,7 +53,7 @@ export const dateSchema = z.iso.date().refine(isSupportedYear, YEAR_RANGE_MESSAG
 
 /** An instant in a request: ISO 8601 text, parsed to a Date. */
 export const instantInputSchema = z.iso
-    .datetime({ offset: true })
+    .datetime({ offset: true, abort: true })
     .refine(isSupportedYear, YEAR_RANGE_MESSAGE)
     .transform((value) => new Date(value));
 
