@@ -77,7 +77,7 @@ export function findOfficialProblems(rows: ResolvedRow[], officials: Official[])
         const official = officialsById.get(row.user_id);
         const problem = findOfficialProblem(row, official);
         if (problem) problems.push(problem);
-        else official?.bookings.push({ ...row.slot, game: row.game });
+        else official?.bookings.push(row.slot);
     }
     return problems;
 }

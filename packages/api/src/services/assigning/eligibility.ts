@@ -51,6 +51,10 @@ export function getGapMs(first: Interval, second: Interval): number {
     return Math.max(first.startMs - second.endMs, second.startMs - first.endMs);
 }
 
+export function isInOrganization(booking: Booking): boolean {
+    return booking.day !== undefined;
+}
+
 export function isSameDay(booking: Booking, slot: Slot): boolean {
     return booking.day?.startMs === slot.day.startMs;
 }
@@ -87,7 +91,7 @@ export function isAtDailyLimit(official: Official, slot: Slot, bookings: Booking
  */
 export function findConflict(official: Official, slot: Slot, bookings = official.bookings): Conflict | undefined {
     const overlap = bookings.find((booking) => getGapMs(booking, slot) < 0);
-    if (overlap) return overlap.game ? { code: 'overlap', game: overlap.game } : { code: 'booked_elsewhere' };
+    if (overlap) return isInOrganization(overlap) ? { code: 'overlap', game: overlap.game } : { code: 'booked_elsewhere' };
 
     if (slot.declinedUserIds.includes(official.userId)) return { code: 'declined' };
 

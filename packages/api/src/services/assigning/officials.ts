@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../config/database.js';
 import { anyOf } from '../../db/operators.js';
 import { groupBy, indexBy } from '../../utils/collections.js';
@@ -19,9 +19,10 @@ interface OfficialFilter {
     ignoredGameId?: string;
 }
 
-type Qualifications = Omit<Official, 'blocks' | 'bookings'>;
+export type GameCounts = Map<string | null, number>;
 
-async function loadQualifications(db: Database, orgId: string, { userIds, search }: OfficialFilter): Promise<Qualifications[]> {
+/** Loads the officials with empty schedules. */
+async function loadActiveOfficials(db: Database, orgId: string, { userIds, search }: OfficialFilter): Promise<Official[]> {
     let query = db
         .selectFrom('memberships')
         .innerJoin('users', 'users.id', 'memberships.user_id')
@@ -48,7 +49,14 @@ async function loadQualifications(db: Database, orgId: string, { userIds, search
         leagueKeys: row.qualified_leagues.map(toNameKey),
         venueKeys: row.qualified_venues.map(toNameKey),
         maxGamesPerDay: row.max_games_per_day,
+        blocks: [],
+        bookings: [],
     }));
+}
+
+/** Parsing thousands of timestamps to Date would be a large part of the picker's time. */
+function toEpochMs(column: string): RawBuilder<number> {
+    return sql<number>`round(date_part('epoch', ${sql.ref(column)}) * 1000)`;
 }
 
 async function loadBookings(
@@ -58,7 +66,7 @@ async function loadBookings(
 ): Promise<Map<string | null, Booking[]>> {
     let query = db
         .selectFrom('assignments')
-        .select(['user_id', 'game_id', 'starts_at', 'ends_at'])
+        .select(['user_id', 'game_id', toEpochMs('starts_at').as('start_ms'), toEpochMs('ends_at').as('end_ms')])
         .where('user_id', '=', anyOf(userIds))
         .where('occupies_time', '=', true)
         // The lower bound on starts_at lets the index skip earlier seasons.
@@ -82,8 +90,8 @@ async function loadBookings(
     const bookings = rows.map((row) => {
         const game = gamesById.get(row.game_id);
         return {
-            startMs: row.starts_at.getTime(),
-            endMs: row.ends_at.getTime(),
+            startMs: row.start_ms,
+            endMs: row.end_ms,
             day: game && getDay(game.starts_at),
             venueKey: game && toNameKey(game.venue_name),
             game,
@@ -125,28 +133,23 @@ export async function loadOfficialsWithSchedules(
     slots: Slot[],
     filter: OfficialFilter = {}
 ): Promise<Official[]> {
-    const members = await loadQualifications(db, organization.id, filter);
-    const userIds = members.map((member) => member.userId);
+    const officials = await loadActiveOfficials(db, organization.id, filter);
+    const userIds = officials.map((official) => official.userId);
     const bookingsByUserId = await loadBookings(db, organization, {
         userIds,
         range: getBookingRange(slots),
         ignoredGameId: filter.ignoredGameId,
     });
     const blocksByUserId = await loadBlockedIntervals(db, userIds, getSpan(slots));
-    return members.map((member) => ({
-        ...member,
-        bookings: bookingsByUserId.get(member.userId) ?? [],
-        blocks: blocksByUserId.get(member.userId) ?? [],
-    }));
+    for (const official of officials) {
+        official.bookings = bookingsByUserId.get(official.userId) ?? [];
+        official.blocks = blocksByUserId.get(official.userId) ?? [];
+    }
+    return officials;
 }
 
 /** The number of games that each official has in the organization in `range`. */
-export async function countGamesByUser(
-    db: Database,
-    orgId: string,
-    range: TimeRange,
-    ignoredGameId?: string
-): Promise<Map<string | null, number>> {
+export async function countGamesByUser(db: Database, orgId: string, range: TimeRange, ignoredGameId?: string): Promise<GameCounts> {
     let query = db
         .selectFrom('assignments')
         .select((eb) => ['user_id', eb.fn.countAll<number>().as('game_count')])

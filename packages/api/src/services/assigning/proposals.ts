@@ -2,21 +2,30 @@ import type { Database } from '../../config/database.js';
 import type { AppContext } from '../../context.js';
 import { createFieldError } from '../../errors.js';
 import type { GameLabel } from '../../schemas/availability.schema.js';
-import { MAX_PROPOSAL_SLOT_COUNT, type Proposal, type ProposalRequest, type UnfilledSlot } from '../../schemas/proposal.schema.js';
+import {
+    MAX_PROPOSAL_SLOT_COUNT,
+    type OfficialLoad,
+    type Proposal,
+    type ProposalRequest,
+    type UnfilledSlot,
+} from '../../schemas/proposal.schema.js';
 import { groupBy, indexBy } from '../../utils/collections.js';
 import { formatCount } from '../../utils/format.js';
 import { getDateRange, type TimeRange } from '../../utils/time.js';
 import type { Organization } from '../access.service.js';
 import { GAME_LABEL_COLUMNS } from '../availability/gameLabel.js';
 import type { Official, Slot } from './eligibility.js';
-import { countGamesByUser, loadOfficialsWithSchedules } from './officials.js';
+import { countGamesByUser, type GameCounts, loadOfficialsWithSchedules } from './officials.js';
 import { runSteps } from './runSteps.js';
 import { createDayLookup, createSlot, loadDeclinedUserIds } from './slots.js';
 import type { Steps } from './solver/plan.js';
 import { solveAssignments } from './solver/solve.js';
 import { explainUnfilledSlot } from './unfilledReasons.js';
 
-interface OpenSlot extends Slot {
+type SlotsByOfficial = Map<Official | undefined, Slot[]>;
+
+interface OpenSlot {
+    slot: Slot;
     game: GameLabel;
     /** The fields that the response gives for every slot. */
     row: Omit<UnfilledSlot, 'reason' | 'conflict_counts'>;
@@ -54,40 +63,44 @@ async function loadOpenSlots(db: Database, organization: Organization, range: Ti
     );
     const getDay = createDayLookup(organization.timezone);
     return rows.map(({ assignment_id, officiating_role_id, role_name, version, ...game }) => ({
-        ...createSlot(game, officiating_role_id, getDeclinedUserIds(game.id), getDay),
+        slot: createSlot(game, officiating_role_id, getDeclinedUserIds(game.id), getDay),
         game,
         row: { assignment_id, officiating_role_id, role_name, game_id: game.id, game_version: version },
     }));
 }
 
-function* buildProposal(slots: OpenSlot[], officials: Official[], assignedCounts: Map<string | null, number>): Steps<Proposal> {
-    const solution = yield* solveAssignments(slots, officials);
-    const slotsByOfficial = groupBy(slots, (slot) => solution.get(slot));
-    const bookedOfficials = officials.map((official) => ({
-        ...official,
-        bookings: [...official.bookings, ...(slotsByOfficial.get(official) ?? [])],
-    }));
-
-    const proposals: Proposal['proposals'] = [];
-    const unfilled: UnfilledSlot[] = [];
-    for (const slot of slots) {
-        const official = solution.get(slot);
-        if (official) proposals.push({ ...slot.row, user_id: official.userId, display_name: official.displayName });
-        else unfilled.push({ ...slot.row, ...explainUnfilledSlot(slot, bookedOfficials) });
-        yield;
-    }
-
+function listLoads(officials: Official[], slotsByOfficial: SlotsByOfficial, assignedCounts: GameCounts): OfficialLoad[] {
     const loads = officials.map((official) => ({
         user_id: official.userId,
         display_name: official.displayName,
         assigned_count: assignedCounts.get(official.userId) ?? 0,
         proposed_count: slotsByOfficial.get(official)?.length ?? 0,
     }));
-    loads.sort(
+    return loads.sort(
         (first, second) => second.proposed_count - first.proposed_count || first.display_name.localeCompare(second.display_name)
     );
-    const games = [...indexBy(slots, (slot) => slot.game.id).values()].map((slot) => slot.game);
-    return { proposals, unfilled, games, loads };
+}
+
+function* buildProposal(openSlots: OpenSlot[], officials: Official[], assignedCounts: GameCounts): Steps<Proposal> {
+    const slots = openSlots.map(({ slot }) => slot);
+    const solution = yield* solveAssignments(slots, officials);
+    const slotsByOfficial = groupBy(slots, (slot) => solution.get(slot));
+    const schedules = officials.map((official) => ({
+        official,
+        bookings: [...official.bookings, ...(slotsByOfficial.get(official) ?? [])],
+    }));
+
+    const proposals: Proposal['proposals'] = [];
+    const unfilled: UnfilledSlot[] = [];
+    for (const { slot, row } of openSlots) {
+        const official = solution.get(slot);
+        if (official) proposals.push({ ...row, user_id: official.userId, display_name: official.displayName });
+        else unfilled.push({ ...row, ...explainUnfilledSlot(slot, schedules) });
+        yield;
+    }
+
+    const games = [...indexBy(openSlots, ({ game }) => game.id).values()].map(({ game }) => game);
+    return { proposals, unfilled, games, loads: listLoads(officials, slotsByOfficial, assignedCounts) };
 }
 
 /** Stores nothing and takes no lock: applying the proposal checks every row again. */
@@ -97,10 +110,11 @@ export async function createProposal(
     request: ProposalRequest
 ): Promise<Proposal> {
     const range = getDateRange(request.start_date, request.end_date, organization.timezone);
-    const slots = await loadOpenSlots(db, organization, range, clock.now());
-    if (slots.length === 0) return { proposals: [], unfilled: [], games: [], loads: [] };
+    const openSlots = await loadOpenSlots(db, organization, range, clock.now());
+    if (openSlots.length === 0) return { proposals: [], unfilled: [], games: [], loads: [] };
 
+    const slots = openSlots.map(({ slot }) => slot);
     const officials = await loadOfficialsWithSchedules(db, organization, slots);
     const assignedCounts = await countGamesByUser(db, organization.id, range);
-    return runSteps(buildProposal(slots, officials, assignedCounts));
+    return runSteps(buildProposal(openSlots, officials, assignedCounts));
 }

@@ -1,12 +1,11 @@
 import type { SelectQueryBuilder } from 'kysely';
-import { z } from 'zod';
 import type { Database } from '../../config/database.js';
 import type { AppContext } from '../../context.js';
 import type { DB } from '../../db/schema.generated.js';
 import { createFieldError, createNotFoundError } from '../../errors.js';
 import type { CreateResult } from '../../routes/defineRoute.js';
 import type { AvailabilityBlock, BlockOccurrence, CoveredGame, CreateBlockInput } from '../../schemas/availability.schema.js';
-import { idSchema, instantInputSchema } from '../../schemas/common.schema.js';
+import { instantSortKeySchema } from '../../schemas/common.schema.js';
 import { createPage, type Page, parseCursor } from '../../utils/pagination.js';
 import { addDays, addMilliseconds, getStartOfDay, type TimeRange } from '../../utils/time.js';
 import { writeToOrganizations } from '../write/organizationWrite.js';
@@ -14,8 +13,6 @@ import { GAME_LABEL_COLUMNS } from './gameLabel.js';
 import { listOccurrences, loadBlocks, type StoredBlock } from './occurrences.js';
 
 export const MAX_UPCOMING_BLOCK_COUNT = 500;
-
-const blockSortKeySchema = z.tuple([instantInputSchema, idSchema]);
 
 function selectUpcomingBlocks(db: Database, userId: string, now: Date): SelectQueryBuilder<DB, 'availability_blocks', object> {
     return db
@@ -112,7 +109,7 @@ export async function listBlocks(
     { cursor, limit }: { cursor?: string; limit: number }
 ): Promise<Page<AvailabilityBlock>> {
     const now = clock.now();
-    const sortKey = parseCursor(cursor, blockSortKeySchema);
+    const sortKey = parseCursor(cursor, instantSortKeySchema);
     let query = selectUpcomingBlocks(db, userId, now).selectAll().orderBy('starts_at').orderBy('id');
     if (sortKey) query = query.where((eb) => eb(eb.refTuple('starts_at', 'id'), '>', eb.tuple(...sortKey)));
 

@@ -1,4 +1,12 @@
-import { type Booking, findConflict, hasTimeConflict, isAtDailyLimit, type Official, type Slot } from '../eligibility.js';
+import {
+    type Booking,
+    findConflict,
+    hasTimeConflict,
+    isAtDailyLimit,
+    isInOrganization,
+    type Official,
+    type Slot,
+} from '../eligibility.js';
 
 /** An official's schedule while the solver runs. */
 export interface Schedule {
@@ -23,7 +31,7 @@ export interface SlotNode {
 export type Steps<Result = void> = Generator<void, Result>;
 
 export function createSchedule(official: Official): Schedule {
-    const load = official.bookings.filter((booking) => booking.day).length;
+    const load = official.bookings.filter(isInOrganization).length;
     return { official, bookings: [...official.bookings], proposedNodes: [], load };
 }
 

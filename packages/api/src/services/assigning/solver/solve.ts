@@ -6,7 +6,10 @@ import { assignToPreferred, improvePreferences } from './preferences.js';
 /** The proposed official of each filled slot. */
 export type Solution = Map<Slot, Official>;
 
-/** Fills as many slots as it can, then prefers one venue a day and an even load. Deterministic; changes neither argument. */
+/**
+ * Fills as many slots as it can, then prefers one venue a day and an even load. Deterministic; changes neither argument.
+ * Pass plain object literals: Node 20 gives each `{ ...other, extra }` its own hidden class, which slows this many times over.
+ */
 export function* solveAssignments(slots: Slot[], officials: Official[]): Steps<Solution> {
     const schedules = officials.map(createSchedule);
     const nodes: SlotNode[] = [];

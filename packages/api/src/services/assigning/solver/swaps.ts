@@ -1,5 +1,5 @@
 import { groupBy } from '../../../utils/collections.js';
-import { type Booking, findConflict, isSameDay, type Slot } from '../eligibility.js';
+import { type Booking, findConflict, hasTimeConflict, isSameDay, type Slot } from '../eligibility.js';
 import { assignSlot, getBookingsWithout, type Schedule, type SlotNode, type Steps, unassignSlot } from './plan.js';
 
 // Bounds the work per slot when most games are at one venue.
@@ -27,7 +27,8 @@ function canReplace(schedule: Schedule, outgoing: SlotNode, incoming: SlotNode):
 function swapIfBetter(node: SlotNode, other: SlotNode): boolean {
     const schedule = node.assignee;
     const otherSchedule = other.assignee;
-    if (!schedule || !otherSchedule || schedule === otherSchedule || other.slot.venueKey === node.slot.venueKey) return false;
+    if (!schedule || !otherSchedule || schedule === otherSchedule) return false;
+    if (!isSameDay(other.slot, node.slot) || other.slot.venueKey === node.slot.venueKey) return false;
     if (getGain(schedule, node.slot, other.slot) + getGain(otherSchedule, other.slot, node.slot) <= 0) return false;
     if (!canReplace(schedule, node, other) || !canReplace(otherSchedule, other, node)) return false;
 
@@ -38,10 +39,11 @@ function swapIfBetter(node: SlotNode, other: SlotNode): boolean {
     return true;
 }
 
-/** Offers `node` to the officials of `venueNodes`, in exchange for one of their slots at another venue. */
+/** Offers `node` to the officials of `venueNodes`, in exchange for one of their slots at another venue that day. */
 function swapWithinVenue(node: SlotNode, venueNodes: SlotNode[]): void {
     if (!node.assignee || countOtherVenueGames(node.slot, node.assignee.bookings, node.slot) === 0) return;
-    const partners = [...new Set(venueNodes.map((venueNode) => venueNode.assignee))].slice(0, MAX_PARTNER_COUNT);
+    const compatibleNodes = venueNodes.filter((venueNode) => !hasTimeConflict(venueNode.slot, node.slot));
+    const partners = [...new Set(compatibleNodes.map((venueNode) => venueNode.assignee))].slice(0, MAX_PARTNER_COUNT);
     for (const partner of partners) {
         for (const other of partner?.proposedNodes ?? []) {
             if (swapIfBetter(node, other)) return;
