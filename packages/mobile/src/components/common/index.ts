@@ -26,5 +26,6 @@ export * from './Section';
 export * from './SelectField';
 export * from './Sheet';
 export * from './StatusChip';
+export * from './Stepper';
 export * from './TextField';
 export * from './Touchable';
