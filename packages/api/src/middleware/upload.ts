@@ -3,8 +3,7 @@ import multer from 'multer';
 import { createFieldError } from '../errors.js';
 import { createLimitError, MAX_FILE_BYTES } from '../services/tables/limits.js';
 
-// Busboy refuses a file as soon as it reaches fileSize, so the extra byte admits one of exactly MAX_FILE_BYTES.
-const readSingleFile = multer({ limits: { fileSize: MAX_FILE_BYTES + 1, files: 1, fields: 10 } }).single('file');
+const readSingleFile = multer({ limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10 } }).single('file');
 
 /** Reads a multipart body into memory. The bytes of its `file` part become `body.file`. */
 export const readUploadBody: RequestHandler = (request, response, next) => {

@@ -27,3 +27,8 @@ export const countGameHeaders = createHeaderCounter(HEADER_NAMES);
 export function mapGameColumns(headers: ImportHeader[], overrides?: GameColumns): GameColumns {
     return mapColumns(headers, HEADER_NAMES, overrides);
 }
+
+/** True even if the column under the header is empty. */
+export function hasHeaderOf(field: GameField, headerCells: string[]): boolean {
+    return createHeaderCounter(HEADER_NAMES.filter(([name]) => name === field))(headerCells) > 0;
+}

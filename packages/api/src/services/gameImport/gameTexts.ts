@@ -38,11 +38,17 @@ const gameTextsSchema = gameFieldsSchema.omit({ starts_at: true, duration_min: t
 /** The texts that a row sets, within the editor's limits. An undefined field is one that the row does not change. */
 export type GameTexts = ReturnType<typeof gameTextsSchema.parse>;
 
-/** A spreadsheet can save the number 1042 as "1042.0" or "1,042". */
+/** A spreadsheet can save the number 1042 as "1042.0" or "1.042E+03". */
 function normalizeGameNumber(text: string): string {
     if (PLACEHOLDER_NUMBER.test(text)) return '';
-    const wholeText = text.replace(/^(\d+)\.0$/, '$1');
-    return /^\d{1,3}([, ]\d{3})+$/.test(wholeText) ? wholeText.replace(/\D/g, '') : wholeText;
+    return /^\d+\.(0|\d+e\+\d\d)$/i.test(text) ? String(Number(text)) : text;
+}
+
+/** Also equates "1,042" and "01042", since number formats add separators and drop leading zeros. */
+function getGameNumberKey(text: string): string {
+    const gameNumber = normalizeGameNumber(text.normalize('NFKC'));
+    const isInteger = /^(\d+|\d{1,3}([., ]\d{3})+)$/.test(gameNumber);
+    return isInteger ? gameNumber.replace(/\D/g, '').replace(/^0+/, '') : gameNumber;
 }
 
 /** Texts with equal keys count as the same. They differ at most in case, spacing and the style of quotes and dashes. */
@@ -54,8 +60,7 @@ export function getTextKey(field: TextField, text: string | null | undefined): s
         .replace(/[‘’]/g, "'")
         .replace(/[“”]/g, '"')
         .replace(/[–—]/g, '-');
-    // Opening a file in a spreadsheet app drops the leading zeros of "0042".
-    return field === 'game_number' ? normalizeGameNumber(key).replace(/^0+(?=\d+$)/, '') : key;
+    return field === 'game_number' ? getGameNumberKey(key) : key;
 }
 
 function readText(row: TableRow, columns: GameColumns, field: TextField): string | undefined {

@@ -10,7 +10,8 @@ function getContentKey(row: GameRow): string {
 /** Null for a row with no number, teams or field: two such rows can be two games that are played side by side. */
 function getIdentityKey(row: GameRow): string | null {
     const { game_number, home_team, away_team, playing_field_name } = row.texts;
-    if (game_number) return getTextKey('game_number', game_number);
+    const numberKey = getTextKey('game_number', game_number);
+    if (numberKey) return numberKey;
     return home_team || away_team || playing_field_name ? getContentKey(row) : null;
 }
 

@@ -1,4 +1,4 @@
-import type { GameImportOptions, GameImportReading } from '../../schemas/gameImport.schema.js';
+import type { GameField, GameImportOptions, GameImportReading } from '../../schemas/gameImport.schema.js';
 import { mapInChunks } from '../../utils/eventLoop.js';
 import { createMissingColumnsError, describeHeaders } from '../tables/columns.js';
 import { createUnreadableError } from '../tables/limits.js';
@@ -6,7 +6,7 @@ import type { RejectedRow } from '../tables/outcomes.js';
 import type { Table } from '../tables/table.js';
 import { readTable } from '../tables/tableReader.js';
 import { decideConventions } from './fileConventions.js';
-import { countGameHeaders, type GameColumns, mapGameColumns } from './gameColumns.js';
+import { countGameHeaders, type GameColumns, hasHeaderOf, mapGameColumns } from './gameColumns.js';
 import { type GameRow, readScheduleRow, type ScheduleRow } from './scheduleRows.js';
 import { StartResolver } from './startResolver.js';
 import { readWrittenTimes, type WrittenTimes } from './writtenTimes.js';
@@ -17,11 +17,12 @@ export interface Schedule {
     reading: GameImportReading;
 }
 
-/** Either column can also hold the other's value, so one that is not mapped is missing only if no row has that value. */
+/** Either column can also hold the other's value, so an absent one is missing only if no row has that value. */
 function requireDatesAndTimes(table: Table, columns: GameColumns, rows: WrittenTimes[]): void {
+    const isAbsent = (field: GameField): boolean => columns[field] === null && !hasHeaderOf(field, table.header.cells);
     const missingFields: string[] = [];
-    if (columns.date === null && !rows.some((row) => row.date)) missingFields.push('date');
-    if (columns.start_time === null && !rows.some((row) => row.start)) missingFields.push('start_time');
+    if (isAbsent('date') && !rows.some((row) => row.date)) missingFields.push('date');
+    if (isAbsent('start_time') && !rows.some((row) => row.start)) missingFields.push('start_time');
     if (missingFields.length === 0) return;
     const columnNames = missingFields.join(' or ').replace('_', ' ');
     const message = `This file doesn’t look like a schedule: we found no ${columnNames} column.`;

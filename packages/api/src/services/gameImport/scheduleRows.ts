@@ -51,7 +51,7 @@ function findSkipReason({ row, date }: WrittenTimes, { columns, header }: RowRea
     const teams = [columns.home_team, columns.away_team].map((index) => normalizeKeyword(getCell(row, index)));
     if ([...kinds, ...teams].includes('bye')) return 'A bye, not a game';
     if ([...kinds, ...teams].some((keyword) => PRACTICE_KEYWORD.test(keyword))) return 'A practice, not a game';
-    if (row.cells.some((cell) => /^totals:/i.test(cell))) return 'A row of totals';
+    if (/^totals:/i.test(row.cells.find(Boolean) ?? '')) return 'A row of totals';
     if (date) return undefined;
     if (row.cells.some((cell) => TOTALS_KEYWORD.test(normalizeKeyword(cell)))) return 'A row of totals';
     return row.cells.every((cell, index) => cell === header.cells[index]) ? 'Repeats the headers' : undefined;

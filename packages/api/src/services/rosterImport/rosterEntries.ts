@@ -30,19 +30,28 @@ const HEADER_NAMES: HeaderNames<RosterField> = [
     ['last_name', ['Last Name', 'Last', 'Surname', 'Family Name']],
 ];
 
+const BARE_ADDRESS = /(?<=^|[ ,;])[^ ,;<>"()@]+@[^ ,;<>"()]+/g;
+const MISTYPED_ADDRESS = /@|\w\.[a-z]{2}/;
+
 const countRosterHeaders = createHeaderCounter(HEADER_NAMES);
 
+/** Rewrites "Ana: ana@example.com ben@example.com" and the like in the syntax of a mail header. */
+function toAddressHeader(line: string): string {
+    return line
+        .replace(/(mailto)?:/gi, ' ')
+        .replace(BARE_ADDRESS, '<$&>')
+        .replaceAll('> ', '>, ');
+}
+
 function parseContacts(line: string): Contact[] {
-    // An address header separates addresses by commas or semicolons only, but people also use spaces.
-    const separatedLine = line.replace(/(@[^\s@,;"<]+) +(?=[^\s<,;(])/g, '$1, ');
-    const contacts: Contact[] = [];
-    for (const { name, address } of parseAddresses(separatedLine, { flatten: true })) {
-        const previous = contacts.at(-1);
-        // "Dana Ortiz, dana@example.com" parses as a name with no address, and then an address.
-        if (previous && !previous.email && address && !name) previous.email = address;
-        else contacts.push({ name, email: address ?? '' });
-    }
-    return contacts;
+    const parts = parseAddresses(toAddressHeader(line), { flatten: true });
+    const contacts = parts.map(({ name, address }) => ({ name, email: address ?? '' }));
+    const [addressed, ...otherAddressed] = contacts.filter((contact) => contact.email);
+    if (!addressed || otherAddressed.length > 0) return contacts;
+
+    // A line with one address is one person, as in "Dana, Ortiz, dana@example.com" or a row copied from a spreadsheet.
+    const names = contacts.map((contact) => contact.name).filter((name) => /\p{Letter}/u.test(name));
+    return names.some((name) => MISTYPED_ADDRESS.test(name)) ? contacts : [{ email: addressed.email, name: names.join(' ') }];
 }
 
 export function readPastedEntries(text: string): RosterEntry[] {

@@ -7,7 +7,9 @@ import { createLimitError, createUnreadableError, HEADER_SEARCH_ROW_COUNT, MAX_R
 import { createTableRow, type HeaderCounter, type Sheet, type TableRow } from './table.js';
 
 const DELIMITERS = [',', ';', '\t'];
-const CHUNK_BYTES = 32 * 1024;
+const CHUNK_BYTES = 8 * 1024;
+// csv-parse is slow on a row whose length differs from the first row's, so those count even when they have no values.
+const MAX_UNEVEN_ROW_COUNT = 2 * MAX_ROW_COUNT;
 const DELIMITER_SAMPLE_LENGTH = 16 * 1024;
 
 const PARSER_OPTIONS: Options = {
@@ -52,8 +54,8 @@ async function collectRows(records: AsyncIterable<{ record: string[]; info: Info
         const rowNumber = info.records + info.empty_lines;
         const row = createTableRow(rowNumber, record);
         if (row) rows.push(row);
-        if (rows.length > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT || rowNumber > MAX_ROW_NUMBER)
-            throw createLimitError('row_count');
+        if (rows.length > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) throw createLimitError('row_count');
+        if (rowNumber > MAX_ROW_NUMBER || info.invalid_field_length > MAX_UNEVEN_ROW_COUNT) throw createLimitError('sheet_size');
     }
     return rows;
 }
