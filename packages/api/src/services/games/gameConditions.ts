@@ -2,7 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../utils/time.js';
 
 const RED_FLAG_WINDOW_MS = 48 * HOUR_MS;
-const MAX_GAME_DURATION_MS = 600 * MINUTE_MS;
+export const MAX_GAME_DURATION_MS = 600 * MINUTE_MS;
 
 // The conditions below are for a query that includes `games`.
 
