@@ -1,0 +1,1 @@
+export { EditTemplateScreen as default } from '../../../src/components/rates/TemplateScreen';
