@@ -3,12 +3,14 @@ import {
     availabilityBlockSchema,
     blockPageQuerySchema,
     blockPageSchema,
+    clearRangeSchema,
     createBlockSchema,
     occurrenceListSchema,
     occurrenceQuerySchema,
 } from '../schemas/availability.schema.js';
 import { idParamsSchema } from '../schemas/common.schema.js';
 import { createBlock, deleteBlock, listBlockOccurrences, listBlocks } from '../services/availability/blocks.js';
+import { clearBlockedRange } from '../services/availability/clearRange.js';
 import { defineRoute, setCreateStatus } from './defineRoute.js';
 
 export const availabilityRoutes = [
@@ -45,6 +47,16 @@ export const availabilityRoutes = [
         statuses: [201, 200],
         handle: async ({ context, caller, body, response }) =>
             setCreateStatus(response, await createBlock(context, caller.userId, body)),
+    }),
+    defineRoute({
+        method: 'post',
+        path: '/availability-blocks/clear',
+        operationId: 'clearBlockedRange',
+        summary: 'Removes a range of at most 100 days from the caller’s one-time blocks; weekly blocks stay',
+        access: signedInAccess,
+        body: clearRangeSchema,
+        handle: ({ context, caller, body }) =>
+            clearBlockedRange(context, caller.userId, { start: body.starts_at, end: body.ends_at }),
     }),
     defineRoute({
         method: 'delete',

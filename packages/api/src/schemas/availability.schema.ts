@@ -97,6 +97,8 @@ export const occurrenceQuerySchema = z
         createCrossFieldIssue('ends_at', `Choose at most ${MAX_OCCURRENCE_RANGE_DAY_COUNT} days.`)
     );
 
+export const clearRangeSchema = occurrenceQuerySchema.meta({ id: 'ClearBlockedRangeRequest' });
+
 const blockOccurrenceSchema = z
     .object({ block_id: idSchema, starts_at: instantSchema, ends_at: instantSchema, is_weekly: z.boolean() })
     .meta({ id: 'BlockOccurrence' });

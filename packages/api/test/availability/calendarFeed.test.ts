@@ -44,6 +44,12 @@ describe('the calendar address', () => {
         expect(response.body.user.has_calendar_feed).toBe(true);
     });
 
+    it('changes the ETag of /sync when it is revoked', async () => {
+        const { headers } = await league.official.api.get('/sync').expect(200);
+        await league.official.api.delete('/me/calendar-feed').expect(204);
+        await league.official.api.get('/sync').set('If-None-Match', headers.etag).expect(200);
+    });
+
     it('returns 404 once it is replaced', async () => {
         await createFeed();
         await server.createClient().get(feedPath).expect(404);

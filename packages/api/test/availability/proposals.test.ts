@@ -1,4 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { MAX_SLOT_COUNT } from '../../src/schemas/common.schema.js';
+import { MAX_PROPOSAL_SLOT_COUNT } from '../../src/schemas/proposal.schema.js';
+import { planNewGame } from '../../src/services/games/planGame.js';
+import { savePlans } from '../../src/services/games/savePlans.js';
+import { writeAsMember } from '../../src/services/write/organizationWrite.js';
 import {
     buildRefereeSlots,
     createBlock,
@@ -10,7 +15,7 @@ import {
     SATURDAY,
     updateMembership,
 } from '../support/availabilityFactories.js';
-import { createLeague, type TestLeague } from '../support/factories.js';
+import { buildGameBody, createLeague, type TestLeague } from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -103,6 +108,22 @@ describe('POST /assignment-proposals', () => {
         const game = await createOpenGameAt(server, league, '11:00');
         server.clock.setTime(game.starts_at);
         expect(await createProposal()).toEqual({ proposals: [], unfilled: [], games: [], loads: [] });
+    });
+
+    it('returns 400 past the limit of open slots', async () => {
+        const gameCount = Math.floor(MAX_PROPOSAL_SLOT_COUNT / MAX_SLOT_COUNT) + 1;
+        const slots = buildRefereeSlots(league, ...Array(MAX_SLOT_COUNT).fill(null));
+        const body = buildGameBody(server, league, { slots });
+        const caller = { userId: league.assigner.id, organization: league.organization, role: 'assigner' as const };
+        await writeAsMember(server.context, caller, (write) => {
+            const game = { ...body, starts_at: new Date(getLocalInstant('11:00')) };
+            return savePlans(
+                write,
+                Array.from({ length: gameCount }, () => planNewGame(game, write.now))
+            );
+        });
+        const response = await requestProposal().expect(400);
+        expect(response.body.message).toBe('Auto-assign takes up to 5,000 open slots at once. Choose fewer days.');
     });
 
     it('accepts 31 days', async () => {

@@ -2,15 +2,14 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../config/database.js';
 import { anyOf } from '../../db/operators.js';
 import { groupBy, indexBy } from '../../utils/collections.js';
-import { addMilliseconds, HOUR_MS, type TimeRange } from '../../utils/time.js';
+import { addMilliseconds, type TimeRange } from '../../utils/time.js';
 import type { Organization } from '../access.service.js';
 import { GAME_LABEL_COLUMNS } from '../availability/gameLabel.js';
 import { listOccurrences, loadBlocks } from '../availability/occurrences.js';
+import { MAX_GAME_DURATION_MS } from '../games/gameConditions.js';
 import { nameForAssigner } from '../games/officials.js';
 import { type Booking, type Interval, type Official, type Slot, toNameKey, TRAVEL_TIME_MS } from './eligibility.js';
 import { createDayLookup, toInterval } from './slots.js';
-
-const MAX_GAME_DURATION_MS = 10 * HOUR_MS;
 
 interface OfficialFilter {
     userIds?: string[];
@@ -135,12 +134,10 @@ export async function loadOfficialsWithSchedules(
 ): Promise<Official[]> {
     const officials = await loadActiveOfficials(db, organization.id, filter);
     const userIds = officials.map((official) => official.userId);
-    const bookingsByUserId = await loadBookings(db, organization, {
-        userIds,
-        range: getBookingRange(slots),
-        ignoredGameId: filter.ignoredGameId,
-    });
-    const blocksByUserId = await loadBlockedIntervals(db, userIds, getSpan(slots));
+    const [bookingsByUserId, blocksByUserId] = await Promise.all([
+        loadBookings(db, organization, { userIds, range: getBookingRange(slots), ignoredGameId: filter.ignoredGameId }),
+        loadBlockedIntervals(db, userIds, getSpan(slots)),
+    ]);
     for (const official of officials) {
         official.bookings = bookingsByUserId.get(official.userId) ?? [];
         official.blocks = blocksByUserId.get(official.userId) ?? [];

@@ -5,8 +5,9 @@ import { createNotFoundError } from '../../errors.js';
 import type { GameLabel } from '../../schemas/availability.schema.js';
 import type { Candidate, CandidateQuery, Conflict } from '../../schemas/candidate.schema.js';
 import { createPage, type Page, parseCursor } from '../../utils/pagination.js';
-import { addMilliseconds, MINUTE_MS, type TimeRange, toZonedTime } from '../../utils/time.js';
+import { type TimeRange, toZonedTime } from '../../utils/time.js';
 import type { Organization } from '../access.service.js';
+import { getGameEnd } from '../games/planGame.js';
 import { findConflict, getGapMs, isForbidden, isSameVenueAndDay, type Official, type Slot } from './eligibility.js';
 import { countGamesByUser, loadOfficialsWithSchedules } from './officials.js';
 import { createDayLookup, createSlot, loadDeclinedUserIds } from './slots.js';
@@ -54,7 +55,7 @@ async function loadSlot(db: Database, organization: Organization, query: Candida
 
     const gameId = query.game_id;
     const declinedUserIds = gameId ? (await loadDeclinedUserIds(db, organization.id, [gameId]))(gameId) : [];
-    const game = { ...query, ends_at: addMilliseconds(query.starts_at, query.duration_min * MINUTE_MS) };
+    const game = { ...query, ends_at: getGameEnd(query) };
     return createSlot(game, query.officiating_role_id, declinedUserIds, createDayLookup(organization.timezone));
 }
 
@@ -98,8 +99,10 @@ export async function listCandidates(
             same_venue_game: findSameVenueGame(official, slot) ?? null,
         };
     });
-    const remainingCandidates = candidates
-        .filter((candidate) => !cursorKey || compareSortKeys(getSortKey(candidate), cursorKey) > 0)
-        .sort((first, second) => compareSortKeys(getSortKey(first), getSortKey(second)));
+    const remainingEntries = candidates
+        .map((candidate) => ({ candidate, sortKey: getSortKey(candidate) }))
+        .filter(({ sortKey }) => !cursorKey || compareSortKeys(sortKey, cursorKey) > 0)
+        .sort((first, second) => compareSortKeys(first.sortKey, second.sortKey));
+    const remainingCandidates = remainingEntries.map(({ candidate }) => candidate);
     return createPage(remainingCandidates, query.limit, getSortKey);
 }
