@@ -2,7 +2,9 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { HOUR_MS } from '../../src/utils/time.js';
 import { createAcceptedGame, createGame, getTimeInHours, type TestLeague, type TestUser } from '../support/factories.js';
 import { deliverMessages, discardQueuedJobs } from '../support/jobs.js';
-import { completeFirstSlot, createLeagueWithPushTokens, editGame, queueEvents } from '../support/notificationFactories.js';
+import { createLeagueWithPushTokens, queueEvents } from '../support/notificationFactories.js';
+import { completeGame, createWorkedGame } from '../support/payFactories.js';
+import { cancelGame, postAssign, postDecline, putGame, reloadGame } from '../support/scheduleFactories.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -17,14 +19,10 @@ async function getDeliveredTitles(user: TestUser) {
     return [...pushes.map((push) => push.title), ...mails.map((mail) => mail.subject)];
 }
 
-async function assignSlot(assignmentId: string, user: TestUser) {
-    await league.assigner.api.post(`/assignments/${assignmentId}/assign`).send({ user_id: user.id }).expect(200);
-}
-
 describe('a delayed notification', () => {
     it('drops the assignment of a game that has been canceled', async () => {
         const game = await createGame(server, league);
-        await league.assigner.api.post(`/games/${game.id}/cancel`).expect(200);
+        await cancelGame(league, game);
         expect(await getDeliveredTitles(league.official)).toEqual(['Game canceled']);
     });
 
@@ -36,29 +34,29 @@ describe('a delayed notification', () => {
     it('drops the cancellation of a game that has been rescheduled', async () => {
         const game = await createAcceptedGame(server, league);
         await discardQueuedJobs(server);
-        const canceled = await league.assigner.api.post(`/games/${game.id}/cancel`).expect(200);
-        await editGame(league, canceled.body, { starts_at: getTimeInHours(server, 96) });
+        const canceled = await cancelGame(league, game);
+        await putGame(league, canceled, { starts_at: getTimeInHours(server, 96) }).expect(200);
         expect(await getDeliveredTitles(league.official)).toEqual(['New game to answer']);
     });
 
     it('drops the removal of an official who is on the game again', async () => {
         const game = await createGame(server, league);
-        await assignSlot(game.assignments[0].id, league.otherOfficial);
-        const reassigned = await league.assigner.api.get(`/games/${game.id}`).expect(200);
-        await assignSlot(reassigned.body.assignments[0].id, league.official);
+        await postAssign(league, game.assignments[0], { user_id: league.otherOfficial.id }).expect(200);
+        const reassigned = await reloadGame(league, game);
+        await postAssign(league, reassigned.assignments[0], { user_id: league.official.id }).expect(200);
         expect(await getDeliveredTitles(league.official)).toEqual(['New game to answer']);
     });
 
     it('drops a decline whose slot has been filled', async () => {
         const game = await createGame(server, league);
-        await league.official.api.post(`/assignments/${game.assignments[0].id}/decline`).expect(200);
-        await assignSlot(game.assignments[0].id, league.otherOfficial);
+        await postDecline(league.official, game.assignments[0]).expect(200);
+        await postAssign(league, game.assignments[0], { user_id: league.otherOfficial.id }).expect(200);
         expect(await getDeliveredTitles(league.assigner)).toEqual([]);
     });
 
     it('drops a decline for someone who is no longer an assigner', async () => {
         const game = await createGame(server, league);
-        await league.official.api.post(`/assignments/${game.assignments[0].id}/decline`).expect(200);
+        await postDecline(league.official, game.assignments[0]).expect(200);
         await server.db
             .updateTable('memberships')
             .set({ status: 'revoked' })
@@ -68,9 +66,8 @@ describe('a delayed notification', () => {
     });
 
     it('drops the pay of a game that has been unticked', async () => {
-        const game = await createAcceptedGame(server, league, { starts_at: getTimeInHours(server, -3) });
-        await completeFirstSlot(league, game);
-        await league.assigner.api.post(`/games/${game.id}/complete`).send({ worked_assignment_ids: [] }).expect(200);
+        const game = await createWorkedGame(server, league);
+        await completeGame(league, game, []).expect(200);
         expect(await getDeliveredTitles(league.official)).toEqual([]);
     });
 

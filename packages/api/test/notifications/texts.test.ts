@@ -1,13 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createAcceptedGame, createGame, getTimeInHours, type TestLeague, type TestUser } from '../support/factories.js';
 import { deliverMessages, discardQueuedJobs } from '../support/jobs.js';
-import {
-    completeFirstSlot,
-    createLeagueWithPushTokens,
-    editGame,
-    issueFeeStub,
-    queueEvents,
-} from '../support/notificationFactories.js';
+import { createLeagueWithPushTokens, queueEvents } from '../support/notificationFactories.js';
+import { completeGame, createIssuedStub, createWorkedGame, DUES_LINE, TRAVEL_LINE } from '../support/payFactories.js';
+import { cancelGame, postAssign, postDecline, putGame } from '../support/scheduleFactories.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const GAME_TEXT = 'U16 Boys · Wed, Mar 17, 12:00 PM · Riverside Park';
@@ -49,7 +45,7 @@ describe('a notification of one event', () => {
 
     it('tells a replaced official which game was taken away', async () => {
         const game = await createSettledGame();
-        await league.assigner.api.post(`/assignments/${game.assignments[0].id}/assign`).send({ user_id: league.otherOfficial.id });
+        await postAssign(league, game.assignments[0], { user_id: league.otherOfficial.id }).expect(200);
         expect(await getOnlyPush(league.official)).toMatchObject({
             title: 'You’re no longer on this game',
             body: `Referee, ${GAME_TEXT}.`,
@@ -64,12 +60,14 @@ describe('a notification of one event', () => {
             officiating_role_id: league.referee.id,
             user_id: league.otherOfficial.id,
         };
-        await editGame(league, game, { starts_at: getTimeInHours(server, 96), slots: [slot] });
+        await putGame(league, game, { starts_at: getTimeInHours(server, 96), slots: [slot] }).expect(200);
         expect((await getOnlyPush(league.official)).body).toBe(`Referee, ${GAME_TEXT}.`);
     });
 
     it('gives the old and new start and venue, and asks for a new answer', async () => {
-        await editGame(league, await createSettledGame(), { starts_at: getTimeInHours(server, 74), venue_name: 'Oak Hill' });
+        await putGame(league, await createSettledGame(), { starts_at: getTimeInHours(server, 74), venue_name: 'Oak Hill' }).expect(
+            200
+        );
         const { body } = await getOnlyPush(league.official);
         expect(body).toContain('Start changed from Wed, Mar 17, 12:00 PM to Wed, Mar 17, 2:00 PM.');
         expect(body).toContain('Venue changed from Riverside Park to Oak Hill.');
@@ -77,13 +75,13 @@ describe('a notification of one event', () => {
     });
 
     it('asks for no answer when only the notes changed', async () => {
-        await editGame(league, await createSettledGame(), { notes: 'Bring flags' });
+        await putGame(league, await createSettledGame(), { notes: 'Bring flags' }).expect(200);
         expect((await getOnlyPush(league.official)).body).toBe(`The details were updated. Referee, ${GAME_TEXT}.`);
     });
 
     it('states the fee of a cancellation', async () => {
         const game = await createSettledGame();
-        await league.assigner.api.post(`/games/${game.id}/cancel`).send({ fee_percent: 50 }).expect(200);
+        await cancelGame(league, game, { fee_percent: 50 });
         expect(await getOnlyPush(league.official)).toMatchObject({
             title: 'Game canceled',
             body: `Referee, ${GAME_TEXT}. You’ll be paid a cancellation fee of $22.50.`,
@@ -92,7 +90,7 @@ describe('a notification of one event', () => {
 
     it('tells the assigner who declined and why, and opens the game', async () => {
         const game = await createGame(server, league);
-        await league.official.api.post(`/assignments/${game.assignments[0].id}/decline`).send({ reason: 'Away' }).expect(200);
+        await postDecline(league.official, game.assignments[0], { reason: 'Away' }).expect(200);
         expect(await getOnlyPush(league.assigner)).toMatchObject({
             body: `Dana Ortiz declined Referee, ${GAME_TEXT}. Reason: “Away”`,
             target: { screen: 'game', id: game.id },
@@ -100,7 +98,7 @@ describe('a notification of one event', () => {
     });
 
     it('states the amount earned for a completed game', async () => {
-        await completeFirstSlot(league, await createSettledGame({ starts_at: getTimeInHours(server, -3) }));
+        await createWorkedGame(server, league);
         expect(await getOnlyPush(league.official)).toMatchObject({
             title: 'Game completed',
             body: expect.stringContaining('You earned $45.00.'),
@@ -110,14 +108,14 @@ describe('a notification of one event', () => {
     it('asks an official who worked without answering to confirm', async () => {
         const game = await createGame(server, league, { starts_at: getTimeInHours(server, -3) });
         await discardQueuedJobs(server);
-        await completeFirstSlot(league, game);
+        await completeGame(league, game, [game.assignments[0].id]).expect(200);
         expect((await getOnlyPush(league.official)).title).toBe('Did you work this game?');
     });
 
     it('states the net amount and the period of a stub, and opens it', async () => {
-        const stub = await issueFeeStub(league);
+        const stub = await createIssuedStub(league, [TRAVEL_LINE, DUES_LINE]);
         expect(await getOnlyPush(league.official)).toMatchObject({
-            body: '$7.50 from Valley Youth Soccer for Mar 1, 2027 to Mar 14, 2027.',
+            body: '$5.00 from Valley Youth Soccer for Mar 1, 2027 to Mar 14, 2027.',
             target: { screen: 'stub', id: stub.id },
         });
     });
@@ -173,6 +171,6 @@ describe('a notification of several events', () => {
 it('keeps a push within 4,096 bytes when every name has its greatest length', async () => {
     const name = '球'.repeat(120);
     const game = await createSettledGame({ venue_name: name, playing_field_name: name, league_event: name, home_team: name });
-    await editGame(league, game, { venue_name: '場'.repeat(200), away_team: '隊'.repeat(200) });
+    await putGame(league, game, { venue_name: '場'.repeat(200), away_team: '隊'.repeat(200) }).expect(200);
     expect(Buffer.byteLength(JSON.stringify(await getOnlyPush(league.official)))).toBeLessThan(4096);
 });

@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { serializeError } from '../../src/config/logger.js';
+import { extractSignInCode, generateEmail } from '../support/accountFactories.js';
 import { setUpDeployment } from '../support/deployment.js';
 import { createLeague, type TestLeague } from '../support/factories.js';
 import { createGatewayResponder } from '../support/gatewayMock.js';
@@ -32,9 +32,9 @@ function findSecrets(log: string, secrets: string[]) {
 
 describe('the production log', () => {
     it('holds no e-mail address, IP address, code or token after a sign-in', async () => {
-        const email = `${randomUUID()}@example.com`;
+        const email = generateEmail();
         await processes[0].createClient().post('/auth/code').send({ email }).expect(204);
-        const code = deployment.smtp.getMails(email)[0].subject.slice(0, 6);
+        const code = extractSignInCode(deployment.smtp.getMails(email)[0]);
         const { body } = await processes[0].createClient().post('/auth/verify').send({ email, code }).expect(200);
         await deployment.openSocket(processes[0], body);
         await processes[0].createClient(body).get('/sync').expect(200);

@@ -1,6 +1,7 @@
 import supertest from 'supertest';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createTemporaryDatabase } from '../../dev/postgres.js';
+import { extractSignInCode } from '../support/accountFactories.js';
 import { setUpDeployment } from '../support/deployment.js';
 import { openAuthenticatedSocket, openSocket } from '../support/eventSocket.js';
 import { createLeague, createUser } from '../support/factories.js';
@@ -34,7 +35,7 @@ describe('with TLS', () => {
     it('signs in with a code that was mailed over SMTP', async () => {
         const email = 'new@example.com';
         await processes[0].createClient().post('/auth/code').send({ email }).expect(204);
-        const [code] = /\d{6}/.exec(deployment.smtp.getMails(email)[0].text) ?? [];
+        const code = extractSignInCode(deployment.smtp.getMails(email)[0]);
         const response = await processes[0].createClient().post('/auth/verify').send({ email, code }).expect(200);
         expect(response.body.user.email).toBe(email);
     });

@@ -1,8 +1,9 @@
 import type { PushMessage } from '../../context.js';
 import { formatMoney } from '../../utils/format.js';
+import { canAnswer } from '../assignments/assignmentView.js';
 import type { NotificationEvent } from './events.js';
 import { applySnapshot, formatGame, formatGameChanges } from './gameText.js';
-import { type AssignmentEvent, getOpenSlots, isAnswerable, isAssignmentEventCurrent, isFlagReminderCurrent } from './relevance.js';
+import { type AssignmentEvent, getOpenSlots, isAssignmentEventCurrent, isFlagReminderCurrent } from './relevance.js';
 import type { Assignment, Game, NotificationState, Stub } from './state.js';
 import { formatStubPeriod } from './stubBlocks.js';
 
@@ -35,7 +36,7 @@ function describeAssignmentEvent(state: NotificationState, event: AssignmentEven
         }
         case 'game_changed': {
             const changes = formatGameChanges(applySnapshot(game, event.previous), game, timezone);
-            const request = isAnswerable(assignment) && 'Please accept or decline.';
+            const request = canAnswer(assignment) && 'Please accept or decline.';
             return { title: 'Game changed', body: joinSentences(changes, slot, request) };
         }
         case 'game_canceled': {

@@ -1,15 +1,9 @@
+import { canAnswer } from '../assignments/assignmentView.js';
+import { isHeld } from '../games/slotRows.js';
 import type { NotificationEvent } from './events.js';
 import type { Assignment, Game, NotificationState } from './state.js';
 
 export type AssignmentEvent = Extract<NotificationEvent, { assignment_id: string }>;
-
-function isHeld(assignment: Assignment): boolean {
-    return assignment.status === 'pending' || assignment.status === 'accepted';
-}
-
-export function isAnswerable(assignment: Assignment): boolean {
-    return assignment.status === 'pending' && (assignment.game_status === 'scheduled' || assignment.worked);
-}
 
 function isRecipientAssigner({ assigners, recipientId }: NotificationState): boolean {
     return assigners.some((assigner) => assigner.id === recipientId);
@@ -30,7 +24,7 @@ export function isAssignmentEventCurrent(state: NotificationState, event: Assign
     switch (event.type) {
         case 'assigned':
         case 'answer_reminder':
-            return isAnswerable(assignment);
+            return canAnswer(assignment);
         case 'unassigned':
             return !isRecipientOnCrew(state, assignment.game_id);
         case 'game_changed':
