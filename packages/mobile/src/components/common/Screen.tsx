@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
@@ -17,7 +18,8 @@ interface ScreenProps {
 function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
-    const paddingBottom = spacing.md + (useIsKeyboardVisible() ? 0 : insets.bottom);
+    const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+    const paddingBottom = spacing.md + (useIsKeyboardVisible() || isAboveTabBar ? 0 : insets.bottom);
     return (
         <View style={[styles.footer, { paddingBottom, backgroundColor: colors.surface, borderColor: colors.divider }]}>
             <View style={[layout.column, styles.footerContent]}>{children}</View>

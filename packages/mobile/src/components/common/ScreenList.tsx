@@ -16,6 +16,8 @@ interface ScreenListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' 
     query?: PagedQueryStatus;
     /** Shown above the items, spaced evenly. */
     header?: ReactNode;
+    /** Shown beneath the items of a list that `query` does not page. */
+    footer?: ReactElement;
     empty?: ReactElement;
     hasFab?: boolean;
     isRefreshable?: boolean;
@@ -23,7 +25,7 @@ interface ScreenListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' 
 
 /** A virtualized list with pull-to-refresh, paging, and its loading, error and empty states. */
 export function ScreenList<Item>(props: ScreenListProps<Item>): ReactElement {
-    const { items, query, header, empty, hasFab, isRefreshable = true, ...listProps } = props;
+    const { items, query, header, footer, empty, hasFab, isRefreshable = true, ...listProps } = props;
     const insets = useSafeAreaInsets();
     const refreshControl = useRefreshControl();
     const paddingBottom = (hasFab ? FAB_CLEARANCE : spacing.lg) + insets.bottom;
@@ -34,7 +36,7 @@ export function ScreenList<Item>(props: ScreenListProps<Item>): ReactElement {
                 data={items}
                 ListHeaderComponent={<View style={header ? [layout.stack, styles.header] : undefined}>{header}</View>}
                 ListEmptyComponent={!items && query ? <QueryState query={query} /> : empty}
-                ListFooterComponent={items && query ? <NextPageState query={query} /> : null}
+                ListFooterComponent={items && query ? <NextPageState query={query} /> : footer}
                 onEndReached={() => query?.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
                 onEndReachedThreshold={1}
                 refreshControl={isRefreshable ? refreshControl : undefined}
