@@ -4,6 +4,7 @@ import type { LeagueTemplate, OfficiatingRole } from '../../state/api/endpoints.
 import { formatMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { CardSegment, ListRow } from '../common';
+import { formatDuration } from '../gameEditor/DurationField';
 import { formatCrew } from './crew';
 
 interface TemplateRowProps {
@@ -24,7 +25,7 @@ function formatTemplateRates({ rates }: LeagueTemplate, roles: OfficiatingRole[]
 
 export const TemplateRow = memo(function TemplateRow({ template, roles, currency, isLast }: TemplateRowProps): ReactElement {
     const lines = [
-        joinDetails(`${template.duration_min} min`, formatCrew(template.crew_role_ids, roles)),
+        joinDetails(formatDuration(template.duration_min), formatCrew(template.crew_role_ids, roles)),
         formatTemplateRates(template, roles, currency),
     ];
     return (

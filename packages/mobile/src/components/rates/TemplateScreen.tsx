@@ -18,16 +18,12 @@ import {
     Section,
     StackHeader,
 } from '../common';
+import { DurationField } from '../gameEditor/DurationField';
 import { CrewCountEditor } from './CrewCountEditor';
 import { LeagueSuggestions, TemplateRateField } from './TemplateFields';
 import { useTemplateForm } from './useTemplateForm';
 
 const EDIT_TITLE = 'Edit template';
-
-function validateDuration(text: string): true | string {
-    const minuteCount = Number(text);
-    return (Number.isInteger(minuteCount) && minuteCount >= 15 && minuteCount <= 600) || 'Enter 15 to 600 minutes.';
-}
 
 function TemplateEditor({ template }: { template?: LeagueTemplate }): ReactElement {
     const roles = useAppSelector(selectActiveRoles);
@@ -53,21 +49,15 @@ function TemplateEditor({ template }: { template?: LeagueTemplate }): ReactEleme
                     maxLength={120}
                     autoCapitalize="words"
                     autoCorrect={false}
-                    returnKeyType="next"
-                    submitBehavior="submit"
-                    onSubmitEditing={() => form.setFocus('duration_min')}
                 />
                 <LeagueSuggestions
                     typedName={name}
                     onPick={(league) => form.setValue('name', league, { shouldDirty: true, shouldValidate: true })}
                 />
-                <FormTextField
+                <Controller
                     control={control}
                     name="duration_min"
-                    label="Duration (minutes)"
-                    rules={{ validate: validateDuration }}
-                    inputMode="numeric"
-                    maxLength={3}
+                    render={({ field }) => <DurationField value={field.value} onChange={field.onChange} />}
                 />
                 <Section title="Crew">
                     <Controller

@@ -11,7 +11,7 @@ export interface TemplateRateValues {
 
 export interface TemplateValues {
     name: string;
-    duration_min: string;
+    duration_min: number;
     crew_role_ids: string[];
     /** One entry per role, in role order. */
     rates: TemplateRateValues[];
@@ -23,7 +23,7 @@ export type TemplateContent = Required<UpdateLeagueTemplateRequest>;
 export function createTemplateValues(roles: OfficiatingRole[], template?: LeagueTemplate): TemplateValues {
     return {
         name: template?.name ?? '',
-        duration_min: String(template?.duration_min ?? DEFAULT_DURATION_MIN),
+        duration_min: template?.duration_min ?? DEFAULT_DURATION_MIN,
         crew_role_ids: template?.crew_role_ids ?? roles.slice(0, 1).map((role) => role.id),
         rates: roles.map((role) => {
             const rate = template?.rates.find(({ officiating_role_id }) => officiating_role_id === role.id);
@@ -37,7 +37,7 @@ export function toTemplateContent(values: TemplateValues, activeRoles: Officiati
     const activeRoleIds = new Set(activeRoles.map((role) => role.id));
     return {
         name: values.name.trim(),
-        duration_min: Number(values.duration_min),
+        duration_min: values.duration_min,
         crew_role_ids: values.crew_role_ids.filter((roleId) => activeRoleIds.has(roleId)),
         rates: values.rates
             .filter(({ role, isEnabled }) => isEnabled && activeRoleIds.has(role.id))

@@ -100,7 +100,7 @@ export function useTemplateForm(roles: OfficiatingRole[], template?: LeagueTempl
                 form.reset(form.getValues());
                 void offerToApply(saved);
             },
-            onRefusal: (failure) => showFieldErrors(failure, form.setError, ['name', 'duration_min']),
+            onRefusal: (failure) => showFieldErrors(failure, form.setError, ['name']),
             onRetry: submitForm,
         });
     }

@@ -1,0 +1,1 @@
+export { QualificationsScreen as default } from '../../src/components/qualifications/QualificationsScreen';

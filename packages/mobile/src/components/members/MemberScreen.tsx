@@ -1,0 +1,117 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useComposeMail } from '../../hooks/useComposeMail';
+import { useOrganization } from '../../hooks/useOrganization';
+import { type MembershipDetail, useGetMembershipQuery } from '../../state/api/endpoints.generated';
+import { MEMBER_ROLE_LABELS } from '../../utils/memberText';
+import { formatDateTime } from '../../utils/timeFormat';
+import { AppText, Button, ButtonRow, Notice, QueryState, Screen, ScreenScroll, StackHeader } from '../common';
+import { OwedCard, QualificationsSection, UpcomingGamesSection } from './MemberSections';
+import { MemberStatusTag } from './MemberStatusTag';
+import { getMemberName, isCurrentMember } from './memberText';
+import { useInviteActions, useRevocation } from './useMemberActions';
+
+interface MemberProps {
+    member: MembershipDetail;
+}
+
+function MemberHeader({ member }: MemberProps): ReactElement {
+    return (
+        <StackHeader title={MEMBER_ROLE_LABELS[member.role]} trailing={<MemberStatusTag status={member.status} />}>
+            <View>
+                <AppText variant="title" color="onHeader" role="heading" numberOfLines={3}>
+                    {getMemberName(member)}
+                </AppText>
+                {member.display_name && member.invited_email ? (
+                    <AppText variant="secondary" color="onHeaderSecondary" selectable>
+                        {member.invited_email}
+                    </AppText>
+                ) : null}
+            </View>
+        </StackHeader>
+    );
+}
+
+function StatusNotice({ member }: MemberProps): ReactElement | null {
+    const { timezone } = useOrganization();
+    const sentAt = formatDateTime(member.invited_at, timezone);
+    switch (member.status) {
+        case 'invited':
+            return <Notice tone="warning" icon="email-outline" message={`Invite sent ${sentAt}. They haven’t answered yet.`} />;
+        case 'declined':
+            return <Notice message={`They declined the invite sent ${sentAt}.`} />;
+        case 'revoked':
+            return <Notice message={member.invited_email ? 'They have no access in this role.' : 'They deleted their account.'} />;
+        case 'active':
+            return member.role === 'assigner' ? <Notice message="Assigners manage games, officials, rates and payroll." /> : null;
+    }
+}
+
+function MemberActions({ member, email }: MemberProps & { email: string }): ReactElement {
+    const organization = useOrganization();
+    const composeMail = useComposeMail();
+    const { resendInvite, inviteAgain, isSaving: isInviting } = useInviteActions(member);
+    const { confirmRevocation, isSaving: isRevoking } = useRevocation(member);
+    const sendEmail = (): void => composeMail([email], organization.name);
+
+    if (member.status === 'active') {
+        return (
+            <ButtonRow>
+                <Button variant="dangerText" label="Revoke access" loading={isRevoking} onPress={confirmRevocation} />
+                <Button icon="email-outline" label="E-mail" onPress={sendEmail} />
+            </ButtonRow>
+        );
+    }
+    if (member.status === 'invited') {
+        return (
+            <ButtonRow>
+                <Button variant="dangerText" label="Withdraw invite" loading={isRevoking} onPress={confirmRevocation} />
+                <Button label="Resend invite" loading={isInviting} onPress={resendInvite} />
+            </ButtonRow>
+        );
+    }
+    return (
+        <ButtonRow>
+            <Button variant="outlined" icon="email-outline" label="E-mail" onPress={sendEmail} />
+            <Button label="Invite again" loading={isInviting} onPress={() => inviteAgain(email)} />
+        </ButtonRow>
+    );
+}
+
+function OfficialSections({ member }: MemberProps): ReactElement {
+    const isActive = member.status === 'active';
+    return (
+        <>
+            {(isActive || member.owed_cents > 0) && <OwedCard member={member} />}
+            {isCurrentMember(member) && <QualificationsSection member={member} />}
+            {isActive && <UpcomingGamesSection member={member} />}
+        </>
+    );
+}
+
+export function MemberScreen(): ReactElement {
+    const { id } = useLocalSearchParams<{ id: string }>();
+    const query = useGetMembershipQuery({ id });
+    const member = query.currentData;
+    if (!member) {
+        return (
+            <Screen header={<StackHeader title="Member" />}>
+                <ScreenScroll>
+                    <QueryState query={query} />
+                </ScreenScroll>
+            </Screen>
+        );
+    }
+    return (
+        <Screen
+            header={<MemberHeader member={member} />}
+            footer={member.invited_email && <MemberActions member={member} email={member.invited_email} />}
+        >
+            <ScreenScroll isRefreshable>
+                <StatusNotice member={member} />
+                {member.role === 'official' && <OfficialSections member={member} />}
+            </ScreenScroll>
+        </Screen>
+    );
+}
