@@ -1,7 +1,7 @@
 import { router, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
-import { routeOpened, selectPendingHref } from '../state/navigation/navigationSlice';
+import { getHomeHref, routeOpened, selectPendingHref } from '../state/navigation/navigationSlice';
 import { selectCurrentRole } from '../state/session/memberSelectors';
 
 /** Opens the route that openInView() asked for, once the navigator is inside the current role's group. */
@@ -18,7 +18,7 @@ export function usePendingRoute(): void {
             router.navigate(pendingHref);
         } else if (group !== undefined && !group.startsWith('(')) {
             // A screen outside the groups is on top. In any other case the guards are already redirecting.
-            router.dismissTo(role === 'official' ? '/schedule' : '/dashboard');
+            router.dismissTo(getHomeHref(role));
         }
     }, [dispatch, group, pendingHref, role]);
 }

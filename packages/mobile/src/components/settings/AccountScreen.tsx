@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../common';
-import { TabHeader } from '../shell/TabHeader';
+import { Screen, StackHeader } from '../common';
+import { SettingsContent } from './SettingsContent';
 
+/** Settings for a user without a membership, who has no tabs. */
 export function AccountScreen(): ReactElement {
-    return <Screen header={<TabHeader title="Settings" />}>{null}</Screen>;
+    return (
+        <Screen header={<StackHeader title="Settings" />}>
+            <SettingsContent />
+        </Screen>
+    );
 }

@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { getHomeHref } from '../../state/navigation/navigationSlice';
 import { selectCurrentRole, selectUser } from '../../state/session/memberSelectors';
 import { selectToken } from '../../state/session/sessionSlice';
 import { signOut } from '../../state/session/sessionThunks';
@@ -18,7 +19,7 @@ export function LaunchScreen(): ReactElement {
     const failure = useAppSelector(selectSyncFailure);
 
     if (!token) return <Redirect href="/sign-in" />;
-    if (role) return <Redirect href={role === 'official' ? '/schedule' : '/dashboard'} />;
+    if (role) return <Redirect href={getHomeHref(role)} />;
     if (user) return <Redirect href="/welcome" />;
     return (
         <Screen

@@ -11,7 +11,8 @@ import {
     selectOpenInvites,
 } from '../../state/session/memberSelectors';
 import { playSelectionHaptic } from '../../utils/haptics';
-import { Button, ListRow, OptionRow, Section, Sheet } from '../common';
+import { Button, OptionRow, Section, Sheet } from '../common';
+import { InviteRow } from '../onboarding/InviteRow';
 
 export function ViewSwitcherSheet({ onClose }: { onClose: () => void }): ReactElement {
     const dispatch = useAppDispatch();
@@ -55,14 +56,8 @@ export function ViewSwitcherSheet({ onClose }: { onClose: () => void }): ReactEl
             </View>
             {invites.length > 0 && (
                 <Section title="Invites">
-                    {invites.map(({ membership, organization }) => (
-                        <ListRow
-                            key={membership.id}
-                            icon="email-outline"
-                            title={organization.name}
-                            subtitle={`Invited you as an ${membership.role}`}
-                            onPress={() => openRoute({ pathname: '/invite/[id]', params: { id: membership.id } })}
-                        />
+                    {invites.map((invite) => (
+                        <InviteRow key={invite.membership.id} invite={invite} onOpen={openRoute} />
                     ))}
                 </Section>
             )}

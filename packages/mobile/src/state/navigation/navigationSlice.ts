@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Href } from 'expo-router';
+import type { MemberRole } from '../api/endpoints.generated';
 import { type RoleView, viewChosen } from '../preferences/preferencesSlice';
 import { sessionEnded } from '../session/sessionSlice';
 import type { AppThunk } from '../store';
@@ -26,6 +27,10 @@ export const navigationSlice = createSlice({
 
 export const { routeOpened } = navigationSlice.actions;
 export const { selectPendingHref } = navigationSlice.selectors;
+
+export function getHomeHref(role: MemberRole): Href {
+    return role === 'official' ? '/schedule' : '/dashboard';
+}
 
 /** Switches to `view`, returns to its tabs and opens `href` on top of them. */
 export function openInView(view: RoleView, href: Href): AppThunk {

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+import { FormTextField } from '../common';
+
+export const MAX_NAME_LENGTH = 120;
+
+export interface NameValues {
+    display_name: string;
+}
+
+interface NameFieldProps {
+    control: Control<NameValues>;
+    hint: string;
+    onSubmit?: () => void;
+}
+
+export function NameField({ control, hint, onSubmit }: NameFieldProps): ReactElement {
+    return (
+        <FormTextField
+            control={control}
+            name="display_name"
+            label="Your name"
+            hint={hint}
+            autoComplete="name"
+            autoCapitalize="words"
+            autoCorrect={false}
+            maxLength={MAX_NAME_LENGTH}
+            onSubmitEditing={onSubmit}
+        />
+    );
+}
