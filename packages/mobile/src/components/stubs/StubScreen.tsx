@@ -1,7 +1,22 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Screen } from '../common';
-import { TabHeader } from '../shell/TabHeader';
+import { useGetStubQuery } from '../../state/api/endpoints.generated';
+import { useAppSelector } from '../../state/hooks';
+import { selectCachedStub } from '../../state/pay/paySelectors';
+import { QueryState, Screen, ScreenScroll, StackHeader } from '../common';
+import { StubDetail } from './StubDetail';
 
 export function StubScreen(): ReactElement {
-    return <Screen header={<TabHeader title="Stub" />}>{null}</Screen>;
+    const { id } = useLocalSearchParams<{ id: string }>();
+    const cachedStub = useAppSelector((state) => selectCachedStub(state, id));
+    const query = useGetStubQuery({ id }, { skip: cachedStub !== undefined });
+    const stub = cachedStub ?? query.currentData;
+    if (stub) return <StubDetail stub={stub} />;
+    return (
+        <Screen header={<StackHeader title="Pay stub" />}>
+            <ScreenScroll>
+                <QueryState query={query} />
+            </ScreenScroll>
+        </Screen>
+    );
 }

@@ -1,0 +1,1 @@
+export { CompleteGameScreen as default } from '../../../../src/components/completion/CompleteGameScreen';

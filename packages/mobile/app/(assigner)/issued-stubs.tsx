@@ -1,0 +1,1 @@
+export { StubListScreen as default } from '../../src/components/payroll/StubListScreen';

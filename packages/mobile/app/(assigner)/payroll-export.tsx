@@ -1,0 +1,1 @@
+export { PayrollExportScreen as default } from '../../src/components/payroll/PayrollExportScreen';

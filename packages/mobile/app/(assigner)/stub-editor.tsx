@@ -1,0 +1,1 @@
+export { StubEditorScreen as default } from '../../src/components/stubEditor/StubEditorScreen';

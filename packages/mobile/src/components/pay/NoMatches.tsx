@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { EmptyState } from '../common';
+
+export function NoMatches(): ReactElement {
+    return <EmptyState icon="magnify" title="No matches" message="Try another spelling." />;
+}

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import type { PayrollSummary } from '../../state/api/endpoints.generated';
+import { formatCount, formatNumber } from '../../utils/text';
+import { ChipScroller, ChoiceChip, Notice } from '../common';
+
+interface PayrollNoticesProps {
+    summary: PayrollSummary;
+    onReviewUnconfirmed: () => void;
+}
+
+/** The worked games that are not payable yet. */
+export function PayrollNotices({ summary, onReviewUnconfirmed }: PayrollNoticesProps): ReactElement {
+    const { needs_completion_count: uncompletedCount, unconfirmed_count: unconfirmedCount } = summary;
+    return (
+        <>
+            {uncompletedCount > 0 && (
+                <Notice
+                    tone="warning"
+                    icon="clipboard-check-outline"
+                    message={`${formatCount(uncompletedCount, 'past game is', 'past games are')} not marked complete`}
+                    action={{ label: 'Review', onPress: () => router.push('/completion') }}
+                />
+            )}
+            {unconfirmedCount > 0 && (
+                <Notice
+                    tone="info"
+                    icon="account-clock-outline"
+                    message={`${formatCount(unconfirmedCount, 'worked game is', 'worked games are')} not confirmed yet`}
+                    action={{ label: 'See who', onPress: onReviewUnconfirmed }}
+                />
+            )}
+        </>
+    );
+}
+
+export function PayrollLinks({ draftCount }: { draftCount: number }): ReactElement {
+    return (
+        <ChipScroller>
+            <ChoiceChip icon="receipt-text-outline" label="Issued stubs" onPress={() => router.push('/issued-stubs')} />
+            <ChoiceChip icon="cash-multiple" label="Rates" onPress={() => router.push('/rates')} />
+            <ChoiceChip icon="tray-arrow-up" label="Export" onPress={() => router.push('/payroll-export')} />
+            {draftCount > 0 && (
+                <ChoiceChip
+                    icon="pencil-outline"
+                    label={`Drafts (${formatNumber(draftCount)})`}
+                    onPress={() => router.push('/issued-stubs?status=draft')}
+                />
+            )}
+        </ChipScroller>
+    );
+}
