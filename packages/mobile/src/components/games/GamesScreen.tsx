@@ -1,7 +1,86 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../common';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
+import { useOrganization } from '../../hooks/useOrganization';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/theme';
+import { getLocalDate } from '../../utils/time';
+import { EmptyState, Fab, IconButton, Screen, SearchField } from '../common';
+import { useGameExport } from '../imports/useGameExport';
 import { TabHeader } from '../shell/TabHeader';
+import { DayHeading } from './DayHeading';
+import { DayStrip } from './DayStrip';
+import { GameFilterChips, type GameFilters } from './GameFilterChips';
+import { GameList } from './GameList';
+import { useSeason } from './useSeason';
+
+function openImport(): void {
+    router.push('/import-games');
+}
+
+function NoGames({ isFiltered }: { isFiltered: boolean }): ReactElement {
+    if (isFiltered) return <EmptyState icon="magnify" title="No matching games" message="Try another search or fewer filters." />;
+    return (
+        <EmptyState
+            icon="whistle-outline"
+            title="No games yet"
+            message="Import your season from a spreadsheet, or add a game."
+            action={{ label: 'Import a schedule', onPress: openImport }}
+        />
+    );
+}
+
+function TransferButtons(): ReactElement {
+    const { exportGames } = useGameExport();
+    return (
+        <>
+            <IconButton icon="file-import-outline" label="Import" color="onHeader" onPress={openImport} />
+            <IconButton icon="export-variant" label="Export" color="onHeader" onPress={exportGames} />
+        </>
+    );
+}
 
 export function GamesScreen(): ReactElement {
-    return <Screen header={<TabHeader title="Games" />}>{null}</Screen>;
+    const { timezone } = useOrganization();
+    const today = getLocalDate(useNow(), timezone);
+    const [pickedDate, setPickedDate] = useState<string | null>(null);
+    const [searchText, setSearchText] = useState('');
+    const [filters, setFilters] = useState<GameFilters>({});
+    const { days, shownDay, games, query } = useSeason(pickedDate ?? today, filters, searchText || undefined);
+    const isFiltered = searchText !== '' || Object.values(filters).some(Boolean);
+    const isSeasonEmpty = games?.length === 0 && !isFiltered;
+
+    function renderDayHeading(date: string): ReactElement {
+        return <DayHeading date={date} day={days.find((day) => day.date === date)} hasActions={date === shownDay?.date} />;
+    }
+
+    const header = (
+        <TabHeader title="Games" actions={<TransferButtons />}>
+            {shownDay && <DayStrip days={days} today={today} selectedDate={shownDay.date} onSelect={setPickedDate} />}
+        </TabHeader>
+    );
+    return (
+        <Screen header={header}>
+            {!isSeasonEmpty && (
+                <View style={[layout.column, styles.search]}>
+                    <SearchField label="Search team, league or venue" onSearch={setSearchText} />
+                </View>
+            )}
+            <GameList
+                // Another day mounts a new list, which starts at its top.
+                key={shownDay?.date}
+                games={games}
+                query={query}
+                header={!isSeasonEmpty && <GameFilterChips filters={filters} onChange={setFilters} />}
+                renderDayHeading={renderDayHeading}
+                empty={<NoGames isFiltered={isFiltered} />}
+            />
+            <Fab label="New game" onPress={() => router.push(pickedDate ? `/game/new?date=${pickedDate}` : '/game/new')} />
+        </Screen>
+    );
 }
+
+const styles = StyleSheet.create({
+    search: { paddingTop: spacing.md },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useOrganization } from '../../hooks/useOrganization';
+import type { GameDetail } from '../../state/api/endpoints.generated';
+import { layout } from '../../styles/layout';
+import { formatTeams } from '../../utils/gameText';
+import { joinDetails } from '../../utils/text';
+import { getLocalDate } from '../../utils/time';
+import { formatDate, formatTimeRange } from '../../utils/timeFormat';
+import { AppText, StackHeader, StatusChip } from '../common';
+
+export function GameDetailHeader({ game }: { game: GameDetail }): ReactElement {
+    const { timezone } = useOrganization();
+    const teams = formatTeams(game);
+    const overline = joinDetails(teams && game.league_event, game.game_number && `Game ${game.game_number}`);
+    const textStyle = game.status === 'canceled' && layout.struckText;
+    const date = formatDate(getLocalDate(game.starts_at, timezone));
+    return (
+        <StackHeader title="Game" trailing={game.status !== 'scheduled' && <StatusChip status={game.status} />}>
+            <View>
+                {overline !== '' && (
+                    <AppText variant="secondary" color="onHeaderSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                        {overline}
+                    </AppText>
+                )}
+                <AppText variant="title" color="onHeader" numberOfLines={2} style={textStyle}>
+                    {teams ?? game.league_event}
+                </AppText>
+            </View>
+            <AppText variant="figure" color="onHeader" maxFontSizeMultiplier={1.3} style={textStyle}>
+                {joinDetails(date, formatTimeRange(game.starts_at, game.duration_min, timezone))}
+            </AppText>
+        </StackHeader>
+    );
+}

@@ -1,0 +1,47 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useNow } from '../../hooks/useNow';
+import { useOrganization } from '../../hooks/useOrganization';
+import { useGetGameQuery } from '../../state/api/endpoints.generated';
+import { useAppSelector } from '../../state/hooks';
+import { selectActiveRoles } from '../../state/rates/roleSelectors';
+import { addToDate, getLocalDate, parseDate } from '../../utils/time';
+import { QueryState, type QueryStatus, Screen, ScreenScroll, StackHeader } from '../common';
+import { GameEditor } from './GameEditor';
+import { createDuplicateValues, createEmptyValues, toFormValues } from './gameForm';
+
+function UnloadedEditor({ title, query }: { title: string; query: QueryStatus }): ReactElement {
+    return (
+        <Screen header={<StackHeader isForm title={title} />}>
+            <ScreenScroll>
+                <QueryState query={query} />
+            </ScreenScroll>
+        </Screen>
+    );
+}
+
+/** Takes the parameter `date` (YYYY-MM-DD), or `sourceId` for the game to duplicate. */
+export function NewGameScreen(): ReactElement {
+    const { date, sourceId } = useLocalSearchParams<{ date?: string; sourceId?: string }>();
+    const { timezone } = useOrganization();
+    const activeRoles = useAppSelector(selectActiveRoles);
+    const tomorrow = addToDate(getLocalDate(useNow(), timezone), 1, 'day');
+    const query = useGetGameQuery(sourceId ? { id: sourceId } : skipToken);
+
+    if (!sourceId) {
+        const isValidDate = date !== undefined && parseDate(date).format('YYYY-MM-DD') === date;
+        return <GameEditor initialValues={createEmptyValues(isValidDate ? date : tomorrow)} />;
+    }
+    if (!query.data) return <UnloadedEditor title="New game" query={query} />;
+    return <GameEditor initialValues={createDuplicateValues(query.data, activeRoles, timezone)} />;
+}
+
+export function EditGameScreen(): ReactElement {
+    const { id } = useLocalSearchParams<{ id: string }>();
+    const { timezone } = useOrganization();
+    const query = useGetGameQuery({ id });
+    const game = query.currentData;
+    if (!game) return <UnloadedEditor title="Edit game" query={query} />;
+    return <GameEditor key={id} initialValues={toFormValues(game, timezone)} latestGame={game} />;
+}

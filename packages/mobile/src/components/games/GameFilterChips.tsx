@@ -1,0 +1,65 @@
+import { type ReactElement, useState } from 'react';
+import { useOrganization } from '../../hooks/useOrganization';
+import { useGetGameSuggestionsQuery } from '../../state/api/endpoints.generated';
+import { ChipScroller, ChoiceChip, OptionSheet } from '../common';
+
+export interface GameFilters {
+    leagueEvent?: string;
+    venueName?: string;
+    hasOpenSlots?: 'true';
+}
+
+interface NameFilterProps {
+    label: string;
+    allLabel: string;
+    names: string[];
+    value: string | undefined;
+    onChange: (name: string | undefined) => void;
+}
+
+function NameFilter({ label, allLabel, names, value, onChange }: NameFilterProps): ReactElement {
+    const [isOpen, setIsOpen] = useState(false);
+    const sortedNames = [...names].sort((first, second) => first.localeCompare(second));
+    const options = [{ value: undefined, label: allLabel }, ...sortedNames.map((name) => ({ value: name, label: name }))];
+    return (
+        <>
+            <ChoiceChip label={value ?? label} icon="chevron-down" selected={value !== undefined} onPress={() => setIsOpen(true)} />
+            {isOpen && (
+                <OptionSheet title={label} options={options} value={value} onSelect={onChange} onClose={() => setIsOpen(false)} />
+            )}
+        </>
+    );
+}
+
+interface GameFilterChipsProps {
+    filters: GameFilters;
+    onChange: (filters: GameFilters) => void;
+}
+
+export function GameFilterChips({ filters, onChange }: GameFilterChipsProps): ReactElement {
+    const { id: orgId } = useOrganization();
+    const { data: suggestions } = useGetGameSuggestionsQuery({ orgId });
+    return (
+        <ChipScroller>
+            <ChoiceChip
+                label="Open slots"
+                selected={filters.hasOpenSlots !== undefined}
+                onPress={() => onChange({ ...filters, hasOpenSlots: filters.hasOpenSlots ? undefined : 'true' })}
+            />
+            <NameFilter
+                label="League"
+                allLabel="All leagues"
+                names={suggestions?.leagues ?? []}
+                value={filters.leagueEvent}
+                onChange={(leagueEvent) => onChange({ ...filters, leagueEvent })}
+            />
+            <NameFilter
+                label="Venue"
+                allLabel="All venues"
+                names={suggestions?.venues.map(({ name }) => name) ?? []}
+                value={filters.venueName}
+                onChange={(venueName) => onChange({ ...filters, venueName })}
+            />
+        </ChipScroller>
+    );
+}
