@@ -1,1 +1,0 @@
-export { ScheduleScreen as default } from '../../../src/components/schedule/ScheduleScreen';

@@ -1,0 +1,1 @@
+export { ScheduleTabs as default } from '../../../../src/components/schedule/ScheduleTabs';

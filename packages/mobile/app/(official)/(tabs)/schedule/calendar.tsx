@@ -1,0 +1,1 @@
+export { ScheduleCalendarScreen as default } from '../../../../src/components/schedule/ScheduleCalendarScreen';

@@ -1,0 +1,1 @@
+export { BlockTimeScreen as default } from '../../src/components/availability/BlockTimeScreen';

@@ -1,0 +1,126 @@
+import type { ReactElement } from 'react';
+import { type Control, useController, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/theme';
+import { listWeekdays, WEEKDAY_NAMES } from '../calendar/monthDates';
+import { AppText, ChoiceChip, DateTimeField, RowCard, Section, SwitchRow } from '../common';
+import { type BlockValues, validateEndTime, validateFirstDate, validateLastDate } from './blockForm';
+
+interface FieldsProps {
+    control: Control<BlockValues>;
+}
+
+interface WallClockFieldProps extends FieldsProps {
+    name: 'firstDate' | 'lastDate' | 'startTime' | 'endTime';
+    mode: 'date' | 'time';
+    label: string;
+    validate?: (value: string, values: BlockValues) => true | string;
+}
+
+function WallClockField({ control, name, validate, ...fieldProps }: WallClockFieldProps): ReactElement {
+    const { field, fieldState } = useController({ control, name, rules: { validate } });
+    return (
+        <View style={styles.field}>
+            <DateTimeField {...fieldProps} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+        </View>
+    );
+}
+
+function SwitchField({ control, name, title }: FieldsProps & { name: 'isAllDay' | 'hasLastDate'; title: string }): ReactElement {
+    const { field } = useController({ control, name });
+    return (
+        <RowCard>
+            <SwitchRow title={title} value={field.value} onChange={field.onChange} />
+        </RowCard>
+    );
+}
+
+function WeekdaysField({ control }: FieldsProps): ReactElement {
+    const { field, fieldState } = useController({
+        control,
+        name: 'weekdays',
+        rules: { validate: (weekdays) => weekdays.length > 0 || 'Choose at least one day.' },
+    });
+
+    function toggleWeekday(weekday: number): void {
+        const otherWeekdays = field.value.filter((chosen) => chosen !== weekday);
+        field.onChange(field.value.includes(weekday) ? otherWeekdays : [...otherWeekdays, weekday]);
+    }
+
+    return (
+        <Section title="Every">
+            <View style={layout.wrappingRow}>
+                {listWeekdays().map((weekday) => (
+                    <ChoiceChip
+                        key={weekday}
+                        label={WEEKDAY_NAMES[weekday]?.slice(0, 3) ?? ''}
+                        selected={field.value.includes(weekday)}
+                        onPress={() => toggleWeekday(weekday)}
+                    />
+                ))}
+            </View>
+            {fieldState.error && (
+                <AppText variant="caption" color="error" aria-live="polite" style={styles.error}>
+                    {fieldState.error.message}
+                </AppText>
+            )}
+        </Section>
+    );
+}
+
+function TimeFields({ control }: FieldsProps): ReactElement {
+    return (
+        <View style={styles.fieldRow}>
+            <WallClockField control={control} name="startTime" mode="time" label="From" />
+            <WallClockField control={control} name="endTime" mode="time" label="To" validate={validateEndTime} />
+        </View>
+    );
+}
+
+function DateFields({ control, today, hasLastDate }: FieldsProps & { today: string; hasLastDate: boolean }): ReactElement {
+    const isSingleDate = useWatch({ control, name: 'kind' }) === 'hours';
+    return (
+        <View style={styles.fieldRow}>
+            <WallClockField
+                control={control}
+                name="firstDate"
+                mode="date"
+                label={isSingleDate ? 'Date' : 'First day'}
+                validate={(date) => validateFirstDate(date, today)}
+            />
+            {hasLastDate && (
+                <WallClockField control={control} name="lastDate" mode="date" label="Last day" validate={validateLastDate} />
+            )}
+        </View>
+    );
+}
+
+/** The fields of the chosen kind of block. A field that is not shown is not validated. */
+export function BlockFields({ control, today }: FieldsProps & { today: string }): ReactElement {
+    const [kind, isAllDay, hasLastDate] = useWatch({ control, name: ['kind', 'isAllDay', 'hasLastDate'] });
+    if (kind === 'days') return <DateFields control={control} today={today} hasLastDate />;
+    if (kind === 'hours') {
+        return (
+            <View style={layout.stack}>
+                <DateFields control={control} today={today} hasLastDate={false} />
+                <TimeFields control={control} />
+            </View>
+        );
+    }
+    return (
+        <>
+            <WeekdaysField control={control} />
+            <SwitchField control={control} name="isAllDay" title="All day" />
+            {!isAllDay && <TimeFields control={control} />}
+            <SwitchField control={control} name="hasLastDate" title="Stop on a set day" />
+            <DateFields control={control} today={today} hasLastDate={hasLastDate} />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    fieldRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+    field: { flexGrow: 1, flexBasis: 130 },
+    error: { paddingTop: spacing.xs, paddingHorizontal: spacing.xs },
+});

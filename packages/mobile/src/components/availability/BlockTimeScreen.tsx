@@ -1,0 +1,81 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useOfficialToday } from '../../hooks/useOfficialToday';
+import { useSave } from '../../hooks/useSave';
+import { useToast } from '../../hooks/useToast';
+import { useAppSelector } from '../../state/hooks';
+import { selectOfficialTimezone } from '../../state/schedule/scheduleSelectors';
+import { layout } from '../../styles/layout';
+import { navigateBack } from '../../utils/navigation';
+import { getZoneName, matchesDeviceOffset, parseDate } from '../../utils/time';
+import { useNow } from '../../hooks/useNow';
+import { Button, ChoiceChip, type IconName, Notice, Screen, ScreenScroll, StackHeader } from '../common';
+import { BlockFields } from './BlockFields';
+import { type BlockKind, type BlockValues, createBlockRequests, createInitialValues } from './blockForm';
+import { describeCoveredGames } from './blockText';
+import { createCoveredGameAction } from './coveredGameAction';
+import { useCreateBlocks } from './useCreateBlocks';
+
+const KINDS: { kind: BlockKind; label: string; icon: IconName }[] = [
+    { kind: 'hours', label: 'Hours', icon: 'clock-outline' },
+    { kind: 'days', label: 'Days', icon: 'calendar-range-outline' },
+    { kind: 'weekly', label: 'Weekly', icon: 'repeat' },
+];
+
+export function BlockTimeScreen(): ReactElement {
+    const now = useNow();
+    const today = useOfficialToday();
+    const { date = today } = useLocalSearchParams<{ date?: string }>();
+    const timezone = useAppSelector(selectOfficialTimezone);
+    const showToast = useToast();
+    const createBlocks = useCreateBlocks();
+    const { save, isSaving } = useSave();
+    const initialDate = parseDate(date).format('YYYY-MM-DD') === date ? date : today;
+    const { control, handleSubmit, formState } = useForm<BlockValues>({ defaultValues: createInitialValues(initialDate) });
+    const { field: kindField } = useController({ control, name: 'kind' });
+    const allowLeaving = useLeaveGuard(Object.keys(formState.dirtyFields).some((name) => name !== 'kind'));
+
+    function submitForm(): void {
+        void handleSubmit((values) =>
+            save({
+                request: () => createBlocks(createBlockRequests(values, timezone)),
+                onSuccess: (coveredGames) => {
+                    showToast(describeCoveredGames(coveredGames) ?? 'Time blocked', createCoveredGameAction(coveredGames));
+                    allowLeaving();
+                    navigateBack();
+                },
+                onRetry: submitForm,
+            })
+        )();
+    }
+
+    const zoneText = matchesDeviceOffset(now, timezone) ? '' : ` Times are in ${getZoneName(now, timezone)}.`;
+    return (
+        <Screen
+            header={<StackHeader isForm title="Block time" />}
+            footer={<Button label="Save" loading={isSaving} onPress={submitForm} />}
+        >
+            <ScreenScroll>
+                <View style={layout.wrappingRow}>
+                    {KINDS.map(({ kind, label, icon }) => (
+                        <ChoiceChip
+                            key={kind}
+                            label={label}
+                            icon={icon}
+                            selected={kind === kindField.value}
+                            onPress={() => kindField.onChange(kind)}
+                        />
+                    ))}
+                </View>
+                <BlockFields control={control} today={today} />
+                <Notice
+                    icon="eye-outline"
+                    message={`Assigners in all your organizations see that this time is blocked. Games you accepted stay accepted.${zoneText}`}
+                />
+            </ScreenScroll>
+        </Screen>
+    );
+}
