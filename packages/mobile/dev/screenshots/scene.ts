@@ -47,6 +47,7 @@ export async function goOffline(page: Page): Promise<void> {
     await page.context().setOffline(true);
     await page
         .getByText(/^Offline — /)
+        .filter({ visible: true })
         .first()
         .waitFor();
 }
