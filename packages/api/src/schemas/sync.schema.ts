@@ -23,7 +23,8 @@ const syncRoleSchema = z
 
 const ownAssignmentSchema = z.object({ is_own: z.literal(true), ...assignmentSchema.shape }).meta({ id: 'OwnAssignment' });
 
-const crewAssignmentSchema = z.object({ is_own: z.literal(false), ...crewShape }).meta({ id: 'CrewAssignment' });
+// Unnamed, because a union of named schemas gets an OpenAPI discriminator, which cannot be a boolean.
+const crewAssignmentSchema = z.object({ is_own: z.literal(false), ...crewShape });
 
 export const syncSchema = z
     .object({

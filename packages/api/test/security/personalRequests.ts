@@ -27,6 +27,7 @@ export const accountRequests: RequestTable = {
     listOwnStubs: ({ orgId }) => ({ query: { org_id: orgId, issued_before: '2028-01-01T00:00:00Z' } }),
     listAvailabilityBlocks: () => ({ query: { limit: 10 } }),
     listBlockOccurrences: () => ({ query: { ...INSTANT_RANGE, ends_at: '2027-04-20T18:00:00Z' } }),
+    clearBlockedRange: () => ({ body: INSTANT_RANGE }),
     createAvailabilityBlock: () => ({
         body: { id: randomUUID(), ...INSTANT_RANGE, weekly: { timezone: 'America/Chicago', last_date: '2027-06-01' } },
     }),

@@ -486,6 +486,9 @@ const injectedRtkApi = api.injectEndpoints({
             }),
             providesTags: ['ServerData'],
         }),
+        clearBlockedRange: build.mutation<ClearBlockedRangeApiResponse, ClearBlockedRangeApiArg>({
+            query: (queryArg) => ({ url: `/availability-blocks/clear`, method: 'POST', body: queryArg.clearBlockedRangeRequest }),
+        }),
         deleteAvailabilityBlock: build.mutation<DeleteAvailabilityBlockApiResponse, DeleteAvailabilityBlockApiArg>({
             query: (queryArg) => ({ url: `/availability-blocks/${encodeURIComponent(String(queryArg.id))}`, method: 'DELETE' }),
         }),
@@ -900,6 +903,10 @@ export type ListBlockOccurrencesApiArg = {
     startsAt: string;
     endsAt: string;
 };
+export type ClearBlockedRangeApiResponse = unknown;
+export type ClearBlockedRangeApiArg = {
+    clearBlockedRangeRequest: ClearBlockedRangeRequest;
+};
 export type DeleteAvailabilityBlockApiResponse = unknown;
 export type DeleteAvailabilityBlockApiArg = {
     id: string;
@@ -1101,19 +1108,6 @@ export type OwnAssignment = {
     /** An accepted row can be declined before this instant */
     decline_deadline: string | null;
 };
-export type CrewAssignment = {
-    is_own: false;
-    id: string;
-    game_id: string;
-    slot_index: number;
-    officiating_role_id: string;
-    role_name: string;
-    user_id: string | null;
-    /** Null while nobody is assigned */
-    display_name: string | null;
-    status: AssignmentStatus;
-    status_before_removal: AssignmentStatus | (any | null);
-};
 export type PayStubStatus = 'draft' | 'issued';
 export type PayStub = {
     id: string;
@@ -1153,12 +1147,20 @@ export type Sync = {
     /** By start */
     games: Game[];
     assignments: (
-        | ({
-              is_own: true;
-          } & OwnAssignment)
-        | ({
-              is_own: 'CrewAssignment';
-          } & CrewAssignment)
+        | OwnAssignment
+        | {
+              is_own: false;
+              id: string;
+              game_id: string;
+              slot_index: number;
+              officiating_role_id: string;
+              role_name: string;
+              user_id: string | null;
+              /** Null while nobody is assigned */
+              display_name: string | null;
+              status: AssignmentStatus;
+              status_before_removal: AssignmentStatus | (any | null);
+          }
     )[];
     /** Issued this year or last, newest first */
     stubs: PayStub[];
@@ -1255,6 +1257,10 @@ export type RosterImportResult = {
     counts: ImportCounts;
     /** One entry per person; created means invited */
     rows: RosterImportRow[];
+    /** Invites that the caller can still send under the daily limit */
+    remaining_invite_count: number;
+    /** In a dry run, the invites over that limit. Above 0, confirming is refused. */
+    excess_invite_count: number;
     /** Null for pasted text */
     reading: RosterImportReading | (any | null);
 };
@@ -2040,6 +2046,10 @@ export type BlockOccurrence = {
 export type BlockOccurrenceList = {
     items: BlockOccurrence[];
 };
+export type ClearBlockedRangeRequest = {
+    starts_at: string;
+    ends_at: string;
+};
 export type CandidateStatus = 'available' | 'warning' | 'forbidden';
 export type ConflictCode =
     'in_crew' | 'overlap' | 'booked_elsewhere' | 'declined' | 'blocked' | 'not_qualified' | 'daily_limit' | 'travel_time';
@@ -2252,6 +2262,7 @@ export const {
     useCreateAvailabilityBlockMutation,
     useListBlockOccurrencesQuery,
     useLazyListBlockOccurrencesQuery,
+    useClearBlockedRangeMutation,
     useDeleteAvailabilityBlockMutation,
     useListOfficialCandidatesQuery,
     useLazyListOfficialCandidatesQuery,
