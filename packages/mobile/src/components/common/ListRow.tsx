@@ -15,6 +15,8 @@ interface RowContentProps {
     icon?: IconName;
     leading?: ReactNode;
     trailing?: ReactNode;
+    /** Further lines beneath the subtitle. */
+    children?: ReactNode;
 }
 
 interface ListRowProps extends RowContentProps, Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label' | 'disabled'> {
@@ -31,6 +33,7 @@ export function ListRow(props: ListRowProps): ReactElement {
         icon,
         leading,
         trailing,
+        children,
         onPress,
         hasChevron = onPress && !trailing,
         ...touchableProps
@@ -44,6 +47,7 @@ export function ListRow(props: ListRowProps): ReactElement {
                     {title}
                 </AppText>
                 {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+                {children}
             </View>
             {trailing}
             {hasChevron && <Icon name="chevron-right" />}
