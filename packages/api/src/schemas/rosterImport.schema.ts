@@ -56,6 +56,8 @@ export const rosterImportResultSchema = z
     .object({
         counts: importCountsSchema,
         rows: z.array(rosterImportRowSchema).describe('One entry per person; created means invited'),
+        remaining_invite_count: z.int().describe('Invites that the caller can still send under the daily limit'),
+        excess_invite_count: z.int().describe('In a dry run, the invites over that limit. Above 0, confirming is refused.'),
         reading: z.union([rosterImportReadingSchema, z.null()]).describe('Null for pasted text'),
     })
     .meta({ id: 'RosterImportResult' });

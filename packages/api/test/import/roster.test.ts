@@ -109,6 +109,16 @@ describe('pasted text', () => {
         expect(body.rows).toMatchObject([{ outcome: 'skipped', reason: 'Already invited' }]);
     });
 
+    it('previews how many invites exceed what remains of the daily limit', async () => {
+        const { body: earlier } = await sendText('ana@example.com').expect(200);
+        const addresses = Array.from({ length: earlier.remaining_invite_count + 2 }, (_, index) => `official${index}@example.com`);
+
+        const { body } = await sendText(addresses.join('\n'), { dry_run: true }).expect(200);
+
+        expect(earlier.remaining_invite_count).toBeLessThan(1000);
+        expect(body).toMatchObject({ remaining_invite_count: earlier.remaining_invite_count, excess_invite_count: 2 });
+    });
+
     it('invites nobody when the list exceeds the daily limit', async () => {
         const addresses = Array.from({ length: 1001 }, (_, index) => `official${index}@example.com`);
 

@@ -73,6 +73,11 @@ async function getRecentInviteTimes(db: Database, inviterId: string, now: Date):
     return batches.flatMap((batch) => Array<Date>(batch.invite_count).fill(batch.created_at));
 }
 
+export async function getRemainingInviteCount(db: Database, inviterId: string, now: Date): Promise<number> {
+    const inviteTimes = await getRecentInviteTimes(db, inviterId, now);
+    return DAILY_INVITE_LIMIT.maxCount - inviteTimes.length;
+}
+
 async function consumeInviteQuota({ db, now }: OrganizationWrite, inviterId: string, inviteCount: number): Promise<void> {
     // The limit spans organizations, so the organization's lock does not cover it.
     await acquireAdvisoryLock(db, `invites:${inviterId}`);

@@ -5,7 +5,7 @@ import { optionalNameSchema } from '../../schemas/user.schema.js';
 import { indexBy } from '../../utils/collections.js';
 import { mapInChunks } from '../../utils/eventLoop.js';
 import type { Member } from '../access.service.js';
-import { inviteMembers, type InviteOutcome, planInvites } from '../members/invites.js';
+import { getRemainingInviteCount, inviteMembers, type InviteOutcome, planInvites } from '../members/invites.js';
 import { getExcerpt, normalizeKeyword } from '../tables/cellText.js';
 import { countOutcomes, EXCLUDED_OUTCOME } from '../tables/outcomes.js';
 import { writeAsMember } from '../write/organizationWrite.js';
@@ -72,7 +72,14 @@ async function inviteEntries(
         const reason = invite && SKIP_REASON_BY_OUTCOME[invite.outcome];
         return reason ? { ...row, outcome: 'skipped', reason } : row;
     });
-    return { counts: countOutcomes(rows), rows };
+    const remainingCount = await getRemainingInviteCount(context.db, caller.userId, context.clock.now());
+    const unsentCount = request.dry_run ? invites.filter((invite) => invite.outcome === 'invited').length : 0;
+    return {
+        counts: countOutcomes(rows),
+        rows,
+        remaining_invite_count: remainingCount,
+        excess_invite_count: Math.max(0, unsentCount - remainingCount),
+    };
 }
 
 export async function importRosterText(context: AppContext, caller: Member, body: RosterTextBody): Promise<RosterImportResult> {
