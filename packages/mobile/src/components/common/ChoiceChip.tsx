@@ -34,7 +34,7 @@ export function ChoiceChip({ label, onPress, selected, icon, iconColor }: Choice
             icon={icon && (() => <Icon name={icon} size={18} color={selected ? text : (iconColor ?? text)} />)}
             maxFontSizeMultiplier={1.4}
             style={[styles.chip, { backgroundColor: colors[fill], borderColor: colors[border] }]}
-            textStyle={[typography.secondaryStrong, styles.label, { color: colors[text] }]}
+            textStyle={[typography.secondaryStrong, styles.label, !icon && styles.plainLabel, { color: colors[text] }]}
         >
             {label}
         </Chip>
@@ -58,7 +58,8 @@ export function ChipScroller({ children }: { children: ReactNode }): ReactElemen
 
 const styles = StyleSheet.create({
     chip: { borderRadius: radius.control, maxWidth: 260 },
-    label: { marginVertical: spacing.md },
+    label: { marginVertical: spacing.md, marginRight: spacing.md },
+    plainLabel: { marginLeft: spacing.md },
     scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
     scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });
