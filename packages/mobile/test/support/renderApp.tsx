@@ -59,7 +59,8 @@ export async function renderApp({ user, path = '/', services: overrides }: Rende
 /** Presses the topmost enabled control with this accessible name, once it is there. */
 export async function pressControl(name: string | RegExp, role = 'button') {
     const controls = await screen.findAllByRole(role, { name, disabled: false });
-    await act(async () => fireEvent.press(controls.at(-1)));
+    // The handler's promise is dropped: one that awaits a confirmation settles only after a later press.
+    await act(async () => void fireEvent.press(controls.at(-1)));
 }
 
 export async function typeText(label: string | RegExp, text: string) {
