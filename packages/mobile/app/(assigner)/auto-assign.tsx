@@ -1,0 +1,1 @@
+export { AutoAssignScreen as default } from '../../src/components/autoAssign/AutoAssignScreen';

@@ -1,0 +1,1 @@
+export { ImportGamesScreen as default } from '../../src/components/imports/ImportGamesScreen';

@@ -1,0 +1,1 @@
+export { ImportRosterScreen as default } from '../../src/components/roster/ImportRosterScreen';

@@ -1,0 +1,1 @@
+export { RainoutScreen as default } from '../../src/components/rainout/RainoutScreen';
