@@ -4,21 +4,25 @@ import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { getHomeHref, routeOpened, selectPendingHref } from '../state/navigation/navigationSlice';
 import { selectCurrentRole } from '../state/session/memberSelectors';
 
-/** Opens the route that openInView() asked for, once the navigator is inside the current role's group. */
+/** Opens the route that openInView() asked for, once the navigator shows the current role's tabs. */
 export function usePendingRoute(): void {
     const dispatch = useAppDispatch();
     const pendingHref = useAppSelector(selectPendingHref);
     const role = useAppSelector(selectCurrentRole);
-    const group: string | undefined = useSegments()[0];
+    const [group, subgroup]: string[] = useSegments();
+    const isInRoleGroup = group === `(${role})`;
+    const showsTabs = isInRoleGroup && subgroup === '(tabs)';
+    // The guards are already redirecting from the index route and from any other group.
+    const isRedirecting = !isInRoleGroup && (group === undefined || group.startsWith('('));
 
     useEffect(() => {
-        if (!pendingHref || !role) return;
-        if (group === `(${role})`) {
+        if (!pendingHref || !role || isRedirecting) return;
+        if (showsTabs) {
             dispatch(routeOpened());
             router.navigate(pendingHref);
-        } else if (group !== undefined && !group.startsWith('(')) {
-            // A screen outside the groups is on top. In any other case the guards are already redirecting.
+        } else {
+            // The screens above the tabs may belong to another organization.
             router.dismissTo(getHomeHref(role));
         }
-    }, [dispatch, group, pendingHref, role]);
+    }, [dispatch, isRedirecting, pendingHref, role, showsTabs]);
 }

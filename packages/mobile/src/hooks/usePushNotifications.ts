@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
-import { openPushTarget, registerForPush, savePushToken } from '../state/notifications/notificationThunks';
+import { openPushTarget, registerForPush, replacePushToken } from '../state/notifications/notificationThunks';
 import { selectCurrentRole } from '../state/session/memberSelectors';
 import { refreshRequested } from '../state/sync/syncThunks';
 import { useServices } from './useServices';
@@ -24,7 +24,7 @@ export function usePushNotifications(): void {
         );
         const unsubscribers = [
             () => appStateSubscription.remove(),
-            pushService.onTokenChange((token) => dispatch(savePushToken(token))),
+            pushService.onTokenChange((token) => dispatch(replacePushToken(token))),
             pushService.onOpen((target) => dispatch(openPushTarget(target))),
             pushService.onReceive(({ title, body, target }) => {
                 dispatch(refreshRequested());

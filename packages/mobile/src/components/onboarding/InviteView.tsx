@@ -36,7 +36,7 @@ export function InviteView({
     const [sendAccept] = useAcceptInviteMutation();
     const [sendDecline] = useDeclineInviteMutation();
     const acceptance = useSave();
-    const refusal = useSave();
+    const decline = useSave();
 
     function acceptInvite(): void {
         void acceptance.save({
@@ -60,7 +60,7 @@ export function InviteView({
             isDestructive: true,
         });
         if (!isConfirmed) return;
-        await refusal.save({
+        await decline.save({
             request: async () => {
                 await sendDecline({ id }).unwrap();
                 onAnswered?.();
@@ -73,16 +73,19 @@ export function InviteView({
     }
 
     const footer = (
-        <ButtonRow>
-            <Button
-                variant="outlined"
-                label="Decline"
-                disabled={acceptance.isSaving}
-                loading={refusal.isSaving}
-                onPress={declineInvite}
-            />
-            <Button label="Accept" disabled={refusal.isSaving} loading={acceptance.isSaving} onPress={acceptInvite} />
-        </ButtonRow>
+        <>
+            {ownName.isRequested && <NameField control={ownName.control} hint="Optional. Assigners and crew partners see it." />}
+            <ButtonRow>
+                <Button
+                    variant="outlined"
+                    label="Decline"
+                    disabled={acceptance.isSaving}
+                    loading={decline.isSaving}
+                    onPress={declineInvite}
+                />
+                <Button label="Accept" disabled={decline.isSaving} loading={acceptance.isSaving} onPress={acceptInvite} />
+            </ButtonRow>
+        </>
     );
     return (
         <Screen header={header} footer={footer}>
@@ -94,9 +97,6 @@ export function InviteView({
                         </AppText>
                     </View>
                 </EmptyState>
-                {ownName.isRequested && (
-                    <NameField control={ownName.control} hint="Optional. Assigners and crew partners see it." />
-                )}
             </ScreenScroll>
         </Screen>
     );

@@ -10,7 +10,7 @@ import { openInView } from '../../state/navigation/navigationSlice';
 import { selectOpenInvites } from '../../state/session/memberSelectors';
 import { showFieldErrors } from '../../utils/forms';
 import { getDeviceTimezone } from '../../utils/time';
-import { AppText, Button, Screen, ScreenScroll, Section, StackHeader } from '../common';
+import { AppText, Button, Screen, ScreenScroll, StackHeader } from '../common';
 import { NameField } from '../onboarding/NameField';
 import { useOptionalName } from '../onboarding/useOptionalName';
 import { ORGANIZATION_FIELD_NAMES, OrganizationFields, type OrganizationValues } from './OrganizationFields';
@@ -62,12 +62,8 @@ export function NewOrganizationScreen(): ReactElement {
                 <AppText color="secondaryText">
                     You’ll be its assigner: you set the rates, invite officials and assign the games.
                 </AppText>
+                {ownName.isRequested && <NameField control={ownName.control} hint="Optional. Your officials see it." />}
                 <OrganizationFields control={control} />
-                {ownName.isRequested && (
-                    <Section title="About you">
-                        <NameField control={ownName.control} hint="Optional. Your officials see it." />
-                    </Section>
-                )}
             </ScreenScroll>
         </Screen>
     );

@@ -3,10 +3,10 @@ import { api } from '../api/endpoints.generated';
 import { openInView } from '../navigation/navigationSlice';
 import type { AppThunk } from '../store';
 import { refreshData } from '../sync/syncThunks';
-import { permissionChecked } from './notificationsSlice';
+import { permissionChecked, selectIsPermissionRefused } from './notificationsSlice';
 
 /** Stores `token` on the server. Null means that permission is refused, and removes the stored token. */
-export function savePushToken(token: string | null): AppThunk<Promise<void>> {
+function savePushToken(token: string | null): AppThunk<Promise<void>> {
     return async (dispatch, _getState, { services }) => {
         dispatch(permissionChecked({ isRefused: token === null }));
         if (token === null) await dispatch(api.endpoints.clearPushToken.initiate());
@@ -16,6 +16,13 @@ export function savePushToken(token: string | null): AppThunk<Promise<void>> {
                     pushTokenRequest: { push_id: token, platform: services.pushService.platform },
                 })
             );
+    };
+}
+
+/** Android refreshes the token even without permission. Storing that token would stop the e-mails that replace pushes. */
+export function replacePushToken(token: string): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        if (!selectIsPermissionRefused(getState())) await dispatch(savePushToken(token));
     };
 }
 
