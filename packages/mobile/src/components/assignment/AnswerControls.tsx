@@ -1,29 +1,26 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
+import { useComposeMail } from '../../hooks/useComposeMail';
 import { useNow } from '../../hooks/useNow';
-import { useToast } from '../../hooks/useToast';
 import { useAppSelector } from '../../state/hooks';
 import { needsWorkConfirmation, type ScheduleEntry } from '../../state/schedule/scheduleEntries';
 import { selectIsOffline } from '../../state/sync/syncSlice';
 import { layout } from '../../styles/layout';
-import { createMailUrl } from '../../utils/externalLinks';
 import { toEpochMs } from '../../utils/time';
 import { formatDateTime } from '../../utils/timeFormat';
 import { AppText, Button, ButtonRow, Notice } from '../common';
 import type { Acceptance } from './useAcceptance';
 
 export function ContactAssignerButton({ entry: { game, organization } }: { entry: ScheduleEntry }): ReactElement {
-    const showToast = useToast();
-
-    function composeMail(): void {
-        const addresses = organization.assigner_emails;
-        const subject = `${game.league_event}, ${formatDateTime(game.starts_at, organization.timezone)}`;
-        openURL(createMailUrl(addresses, subject)).catch(() =>
-            showToast(`No mail app was found. Write to ${addresses.join(' or ')}.`)
-        );
-    }
-
-    return <Button variant="outlined" icon="email-outline" label="Contact your assigner" onPress={composeMail} />;
+    const composeMail = useComposeMail();
+    const subject = `${game.league_event}, ${formatDateTime(game.starts_at, organization.timezone)}`;
+    return (
+        <Button
+            variant="outlined"
+            icon="email-outline"
+            label="Contact your assigner"
+            onPress={() => composeMail(organization.assigner_emails, subject)}
+        />
+    );
 }
 
 interface ControlsProps {

@@ -11,6 +11,7 @@ import { AppText, StackHeader, StatusChip } from '../common';
 
 // The header does not scroll, so its text grows less than the content's.
 const MAX_FONT_SCALE = 1.3;
+const MAX_LARGE_TITLE_LENGTH = 26;
 
 interface HeaderFactProps {
     label: string;
@@ -43,14 +44,20 @@ export function AssignmentHeader({ entry }: { entry: ScheduleEntry }): ReactElem
     const status = getEntryStatus(entry);
     const isCanceled = status === 'canceled';
     const teams = formatTeams(game);
+    const title = teams ?? game.league_event;
     return (
         <StackHeader title="Assignment" trailing={<StatusChip status={status} />}>
             <View>
                 <AppText variant="secondary" color="onHeaderSecondary" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
                     {joinDetails(organization.name, teams && game.league_event, game.game_number && `Game ${game.game_number}`)}
                 </AppText>
-                <AppText variant="title" color="onHeader" numberOfLines={2} style={isCanceled && layout.struckText}>
-                    {teams ?? game.league_event}
+                <AppText
+                    variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+                    color="onHeader"
+                    numberOfLines={3}
+                    style={isCanceled && layout.struckText}
+                >
+                    {title}
                 </AppText>
             </View>
             <View style={[layout.spreadRow, styles.facts]}>

@@ -26,11 +26,17 @@ export function VenueCard({ game }: { game: Game }): ReactElement {
                     </AppText>
                 )}
             </View>
-            {mapsQuery !== '' && <Button variant="tonal" icon="directions" label="Open in maps" onPress={openMaps} />}
+            {mapsQuery !== '' && (
+                <View style={styles.button}>
+                    <Button variant="tonal" icon="directions" label="Open in maps" onPress={openMaps} />
+                </View>
+            )}
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    texts: { flexGrow: 1, flexBasis: 140 },
+    // Beside the texts the button keeps its width; once it wraps, it fills its own line.
+    texts: { flexGrow: 1000, flexShrink: 1 },
+    button: { flexGrow: 1 },
 });

@@ -50,7 +50,10 @@ export function DayCell({ date, isToday, appearance, dotColors, descriptions, di
                 </AppText>
                 <View style={styles.dots}>
                     {dotColors.slice(0, MAX_DOT_COUNT).map((color, index) => (
-                        <View key={index} style={[styles.dot, { backgroundColor: colors[color] }]} />
+                        <View
+                            key={index}
+                            style={[styles.dot, { backgroundColor: colors[appearance === 'blocked' ? text : color] }]}
+                        />
                     ))}
                 </View>
             </View>

@@ -1,8 +1,12 @@
 import { router, useNavigation } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useSave } from '../../hooks/useSave';
 import { useToast } from '../../hooks/useToast';
-import { type AcceptAssignmentsResult, useAcceptAssignmentsMutation } from '../../state/api/endpoints.generated';
+import {
+    type AcceptAssignmentsResult,
+    type RefusedAssignment,
+    useAcceptAssignmentsMutation,
+} from '../../state/api/endpoints.generated';
 import { useAppSelector } from '../../state/hooks';
 import { type DisplayedValues, getDisplayedValues, type ScheduleEntry } from '../../state/schedule/scheduleEntries';
 import { selectAnswerableEntries } from '../../state/schedule/scheduleSelectors';
@@ -16,9 +20,8 @@ export interface ReviewItem {
     refusalMessage?: string;
 }
 
-interface Refusal {
+interface Refusal extends RefusedAssignment {
     entry: ScheduleEntry;
-    message: string;
 }
 
 interface Review {
@@ -41,8 +44,10 @@ function createSelection(entries: ScheduleEntry[]): Map<string, DisplayedValues>
 /** Refused games come first, so that their reasons are seen without scrolling. */
 function createItems(entries: ScheduleEntry[], selection: Map<string, DisplayedValues>, refusals: Refusal[]): ReviewItem[] {
     const itemsById = new Map<string, ReviewItem>();
-    for (const { entry, message } of refusals) {
-        itemsById.set(entry.assignment.id, { entry, isAnswerable: false, isChecked: false, refusalMessage: message });
+    const answerableIds = new Set(entries.map(({ assignment }) => assignment.id));
+    for (const { id, code, entry, message } of refusals) {
+        const wasAnsweredSince = code === 'game_changed' && !answerableIds.has(id);
+        if (!wasAnsweredSince) itemsById.set(id, { entry, isAnswerable: false, isChecked: false, refusalMessage: message });
     }
     for (const entry of entries) {
         const { id } = entry.assignment;
@@ -59,6 +64,7 @@ export function useReview(): Review {
     const entries = useAppSelector(selectAnswerableEntries);
     const [selection, setSelection] = useState(() => createSelection(entries));
     const [outcome, setOutcome] = useState<{ message: string; refusals: Refusal[] } | null>(null);
+    const latestAcceptRef = useRef<(() => void) | null>(null);
     const checkedEntries = entries.filter(({ assignment }) => selection.has(assignment.id));
 
     const setChecked = useCallback((entry: ScheduleEntry, isChecked: boolean) => {
@@ -77,10 +83,10 @@ export function useReview(): Review {
             if (navigation.isFocused()) router.dismissTo('/schedule');
             return;
         }
-        const messagesById = new Map(refused.map(({ id, message }) => [id, message]));
+        const refusedById = new Map(refused.map((refusal) => [refusal.id, refusal]));
         const refusals = checkedEntries.flatMap((entry) => {
-            const message = messagesById.get(entry.assignment.id);
-            return message ? [{ entry, message }] : [];
+            const refusal = refusedById.get(entry.assignment.id);
+            return refusal ? [{ ...refusal, entry }] : [];
         });
         const refusedText = `${formatCount(refused.length, 'game')} couldn’t be accepted.`;
         setSelection(new Map());
@@ -88,12 +94,19 @@ export function useReview(): Review {
     }
 
     function acceptChecked(): void {
+        if (checkedEntries.length === 0) return;
         const assignments = checkedEntries.map(({ assignment: { id } }) => ({ id, ...selection.get(id) }));
         void save({
             request: () => acceptAssignments({ acceptAssignmentsRequest: { assignments } }).unwrap(),
             onSuccess: showResult,
+            onRetry: () => latestAcceptRef.current?.(),
         });
     }
+
+    // Retry must send the games that are checked when it is pressed.
+    useEffect(() => {
+        latestAcceptRef.current = acceptChecked;
+    });
 
     return {
         items: createItems(entries, selection, outcome?.refusals ?? []),

@@ -1,6 +1,6 @@
+import { getLocalDate, toEpochMs } from '../../utils/time';
 import type { AcceptAssignmentRequest, Game, OwnAssignment } from '../api/endpoints.generated';
 import type { SyncedOrganization } from '../session/memberSelectors';
-import { getLocalDate, toEpochMs } from '../../utils/time';
 
 /** One of the user's assignments with its game. */
 export interface ScheduleEntry {
