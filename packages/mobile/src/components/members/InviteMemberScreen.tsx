@@ -5,6 +5,7 @@ import type { MemberRole } from '../../state/api/endpoints.generated';
 import { requireText } from '../../utils/forms';
 import { MEMBER_ROLE_LABELS } from '../../utils/memberText';
 import { Button, FormTextField, ListRow, OptionRow, RowCard, Screen, ScreenScroll, Section, StackHeader } from '../common';
+import { MAX_NAME_LENGTH } from '../onboarding/NameField';
 import { useInviteForm } from './useInviteForm';
 
 const ROLE_OPTIONS: { role: MemberRole; description: string }[] = [
@@ -44,7 +45,7 @@ export function InviteMemberScreen(): ReactElement {
                     autoCapitalize="words"
                     autoCorrect={false}
                     autoComplete="off"
-                    maxLength={120}
+                    maxLength={MAX_NAME_LENGTH}
                 />
                 <Section title="Invite as">
                     <RowCard>

@@ -7,6 +7,7 @@ import { useToast } from '../../hooks/useToast';
 import { useRemoveOfficiatingRoleMutation } from '../../state/api/endpoints.generated';
 import { requireText } from '../../utils/forms';
 import { Button, FormMoneyField, FormTextField, Sheet } from '../common';
+import { MAX_NAME_LENGTH } from '../onboarding/NameField';
 import { type RoleDraft, useRoleForm } from './useRoleForm';
 
 function RemoveRoleButton({ id, name, onRemoved }: { id: string; name: string; onRemoved: () => void }): ReactElement {
@@ -52,7 +53,7 @@ export function RoleSheet({ role, onClose }: { role: RoleDraft; onClose: () => v
                 name="name"
                 label="Role name"
                 rules={requireText('Enter a name, such as Referee.')}
-                maxLength={120}
+                maxLength={MAX_NAME_LENGTH}
                 autoCapitalize="words"
                 returnKeyType="next"
                 submitBehavior="submit"

@@ -19,6 +19,7 @@ import {
     StackHeader,
 } from '../common';
 import { DurationField } from '../gameEditor/DurationField';
+import { MAX_NAME_LENGTH } from '../onboarding/NameField';
 import { CrewCountEditor } from './CrewCountEditor';
 import { LeagueSuggestions, TemplateRateField } from './TemplateFields';
 import { useTemplateForm } from './useTemplateForm';
@@ -46,7 +47,7 @@ function TemplateEditor({ template }: { template?: LeagueTemplate }): ReactEleme
                     label="League or age group"
                     hint="Applies to games with this league or event name."
                     rules={requireText('Enter the league’s name, such as U12 Girls.')}
-                    maxLength={120}
+                    maxLength={MAX_NAME_LENGTH}
                     autoCapitalize="words"
                     autoCorrect={false}
                 />
