@@ -18,7 +18,7 @@ export function HeaderCounts({ counts }: { counts: HeaderCount[] }): ReactElemen
         <View style={styles.row}>
             {counts.map(({ label, value, markColor }) => (
                 <View key={label} accessible aria-label={`${label}: ${value ?? 'loading'}`} style={styles.count}>
-                    <AppText variant="title" color="onHeader">
+                    <AppText variant="title" color="onHeader" style={styles.value}>
                         {value === undefined ? '–' : formatNumber(value)}
                     </AppText>
                     <View style={styles.legend}>
@@ -36,6 +36,7 @@ export function HeaderCounts({ counts }: { counts: HeaderCount[] }): ReactElemen
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
     count: { flexGrow: 1 },
+    value: { paddingRight: spacing.md },
     legend: { flexDirection: 'row', alignItems: 'center', gap: 3 },
     mark: { width: 7, height: 7, borderRadius: 4 },
     label: { fontSize: 11 },
