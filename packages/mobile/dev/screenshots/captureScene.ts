@@ -68,6 +68,11 @@ export async function captureScene(scene: Scene, { browser, server, appUrl, outp
     });
 
     try {
+        // With --app-url, Metro would reload the page whenever a source file is saved.
+        await page.routeWebSocket(
+            (url) => url.host === new URL(appUrl).host,
+            () => undefined
+        );
         await scene.setUp?.(page, context);
         await page.goto(appUrl + (typeof scene.path === 'string' ? scene.path : await scene.path(context)), {
             timeout: LOAD_TIMEOUT_MS,
