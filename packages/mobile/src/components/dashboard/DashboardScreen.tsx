@@ -61,9 +61,9 @@ export function DashboardScreen(): ReactElement {
                     <SetupChecklist setup={dashboard.setup} />
                     <RowCard>
                         <ListRow
-                            icon="file-import-outline"
+                            icon="tray-arrow-down"
                             title="Import a schedule"
-                            subtitle="Already have the season in a spreadsheet?"
+                            subtitle="Add the season from a spreadsheet."
                             onPress={() => router.push('/import-games')}
                         />
                     </RowCard>

@@ -29,7 +29,7 @@ export function CrewStatusSection({ game }: { game: GameDetail }): ReactElement 
     }
 
     return (
-        <Section title="Crew">
+        <Section title={game.status === 'scheduled' ? 'Crew · tap a slot to change it' : 'Crew'}>
             <RowCard>
                 {game.assignments.map(renderSlot)}
                 {game.assignments.length === 0 && (

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useGetGameSuggestionsQuery } from '../../state/api/endpoints.generated';
-import { ChipScroller, ChoiceChip, OptionSheet } from '../common';
+import { ChipScroller, ChoiceChip, type IconName, OptionSheet } from '../common';
 
 export interface GameFilters {
     leagueEvent?: string;
@@ -11,19 +11,20 @@ export interface GameFilters {
 
 interface NameFilterProps {
     label: string;
+    icon: IconName;
     allLabel: string;
     names: string[];
     value: string | undefined;
     onChange: (name: string | undefined) => void;
 }
 
-function NameFilter({ label, allLabel, names, value, onChange }: NameFilterProps): ReactElement {
+function NameFilter({ label, icon, allLabel, names, value, onChange }: NameFilterProps): ReactElement {
     const [isOpen, setIsOpen] = useState(false);
     const sortedNames = [...names].sort((first, second) => first.localeCompare(second));
     const options = [{ value: undefined, label: allLabel }, ...sortedNames.map((name) => ({ value: name, label: name }))];
     return (
         <>
-            <ChoiceChip label={value ?? label} icon="chevron-down" selected={value !== undefined} onPress={() => setIsOpen(true)} />
+            <ChoiceChip label={value ?? label} icon={icon} selected={value !== undefined} onPress={() => setIsOpen(true)} />
             {isOpen && (
                 <OptionSheet title={label} options={options} value={value} onSelect={onChange} onClose={() => setIsOpen(false)} />
             )}
@@ -48,6 +49,7 @@ export function GameFilterChips({ filters, onChange }: GameFilterChipsProps): Re
             />
             <NameFilter
                 label="League"
+                icon="trophy-outline"
                 allLabel="All leagues"
                 names={suggestions?.leagues ?? []}
                 value={filters.leagueEvent}
@@ -55,6 +57,7 @@ export function GameFilterChips({ filters, onChange }: GameFilterChipsProps): Re
             />
             <NameFilter
                 label="Venue"
+                icon="map-marker-outline"
                 allLabel="All venues"
                 names={suggestions?.venues.map(({ name }) => name) ?? []}
                 value={filters.venueName}

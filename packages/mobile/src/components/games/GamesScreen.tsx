@@ -6,18 +6,14 @@ import { useOrganization } from '../../hooks/useOrganization';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/theme';
 import { getLocalDate } from '../../utils/time';
-import { EmptyState, Fab, IconButton, Screen, SearchField } from '../common';
-import { useGameExport } from '../imports/useGameExport';
+import { EmptyState, Fab, Screen, SearchField } from '../common';
 import { TabHeader } from '../shell/TabHeader';
 import { DayHeading } from './DayHeading';
 import { DayStrip } from './DayStrip';
 import { GameFilterChips, type GameFilters } from './GameFilterChips';
 import { GameList } from './GameList';
+import { TransferButtons } from './TransferButtons';
 import { useSeason } from './useSeason';
-
-function openImport(): void {
-    router.push('/import-games');
-}
 
 function NoGames({ isFiltered }: { isFiltered: boolean }): ReactElement {
     if (isFiltered) return <EmptyState icon="magnify" title="No matching games" message="Try another search or fewer filters." />;
@@ -26,18 +22,8 @@ function NoGames({ isFiltered }: { isFiltered: boolean }): ReactElement {
             icon="whistle-outline"
             title="No games yet"
             message="Import your season from a spreadsheet, or add a game."
-            action={{ label: 'Import a schedule', onPress: openImport }}
+            action={{ label: 'Import a schedule', onPress: () => router.push('/import-games') }}
         />
-    );
-}
-
-function TransferButtons(): ReactElement {
-    const { exportGames } = useGameExport();
-    return (
-        <>
-            <IconButton icon="file-import-outline" label="Import" color="onHeader" onPress={openImport} />
-            <IconButton icon="export-variant" label="Export" color="onHeader" onPress={exportGames} />
-        </>
     );
 }
 
