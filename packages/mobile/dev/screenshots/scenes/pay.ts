@@ -168,5 +168,5 @@ export const scenes: Scene[] = [
     { name: 'completion-confirm', account: assigner, path: '/completion', interact: tapInOrder(/^Complete all/) },
     { name: 'completion-empty', account: createNewAssigner, path: '/completion' },
     { name: 'complete-game', account: assigner, path: getCompleteGamePath, isMain: true },
-    { name: 'complete-game-substitute', account: assigner, path: getCompleteGamePath, interact: tapInOrder(/^Pick a substitute/) },
+    { name: 'complete-game-substitute', account: assigner, path: getCompleteGamePath, interact: tapInOrder(/^Swap in/) },
 ];

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { ListSheet } from './ListSheet';
+import { NoMatches } from './NoMatches';
 import { SearchField } from './SearchField';
 import { Sheet, type SheetProps } from './Sheet';
 
@@ -80,7 +80,7 @@ export function OptionSheet<Value>({ options, value, onSelect, ...sheetProps }: 
             items={matches}
             keyExtractor={(option) => String(option.value)}
             renderItem={({ item }) => renderOption(item)}
-            empty={<EmptyState icon="magnify" title="No matches" message="Try another spelling." />}
+            empty={<NoMatches />}
         />
     );
 }

@@ -16,6 +16,7 @@ export * from './IconButton';
 export * from './ListRow';
 export * from './ListSheet';
 export * from './LoadingState';
+export * from './NoMatches';
 export * from './Notice';
 export * from './OptionSheet';
 export * from './QueryState';

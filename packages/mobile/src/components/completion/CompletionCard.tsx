@@ -15,7 +15,7 @@ interface CompletionCardProps {
     game: GameDetail;
     choices: CrewChoices | undefined;
     isSaving: boolean;
-    onChange: (gameId: string, choices: CrewChoices) => void;
+    onChange: (game: GameDetail, choices: CrewChoices) => void;
     onComplete: (gameId: string) => void;
 }
 
@@ -37,7 +37,7 @@ export const CompletionCard = memo(function CompletionCard(props: CompletionCard
             <CrewChecklist
                 game={game}
                 choices={choices}
-                onChange={(changed) => onChange(game.id, changed)}
+                onChange={(changed) => onChange(game, changed)}
                 header={header}
                 footer={footer}
             />

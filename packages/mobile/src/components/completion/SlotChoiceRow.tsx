@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Assignment } from '../../state/api/endpoints.generated';
 import { layout } from '../../styles/layout';
+import { MIN_TOUCH_SIZE } from '../../styles/theme';
 import { formatMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
-import { CheckRow, IconButton, ListRow, Tag } from '../common';
+import { AppText, CheckRow, ListRow, Tag, Touchable } from '../common';
 import { isHeldStatus } from '../games/slotStatus';
 import { isSubstitute, type SlotChoice } from './crewChoices';
 
@@ -60,11 +61,19 @@ export function SlotChoiceRow({ slot, choice, currency, onChange, onSwap }: Slot
     return (
         <View style={layout.row}>
             <View style={layout.fill}>{checkRow}</View>
-            <IconButton
-                icon="account-switch-outline"
-                label={`Pick a substitute for ${slot.display_name ?? slot.role_name}`}
+            <Touchable
+                aria-label={`Swap in a substitute for ${slot.display_name ?? slot.role_name}`}
                 onPress={onSwap}
-            />
+                style={styles.swapButton}
+            >
+                <AppText variant="secondaryStrong" color="primary" maxFontSizeMultiplier={1.4}>
+                    Swap
+                </AppText>
+            </Touchable>
         </View>
     );
 }
+
+const styles = StyleSheet.create({
+    swapButton: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
+});

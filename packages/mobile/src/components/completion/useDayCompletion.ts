@@ -8,14 +8,14 @@ import { useToast } from '../../hooks/useToast';
 import { type CompleteGamesResult, type GameDetail, useCompleteGamesMutation } from '../../state/api/endpoints.generated';
 import { sumBy } from '../../state/pay/payTotals';
 import { formatCount } from '../../utils/text';
-import { countWorkedSlots, createCompletion, type CrewChoices } from './crewChoices';
+import { countWorkedSlots, createCompletion, type CrewChoices, hasChangedChoices } from './crewChoices';
 
 type ChoicesByGameId = Partial<Record<string, CrewChoices>>;
 
 interface DayCompletion {
     choicesByGameId: ChoicesByGameId;
     isSaving: boolean;
-    changeChoices: (gameId: string, choices: CrewChoices) => void;
+    changeChoices: (game: GameDetail, choices: CrewChoices) => void;
     completeGame: (gameId: string) => void;
     confirmCompleteAll: () => Promise<void>;
 }
@@ -48,7 +48,7 @@ export function useDayCompletion(games: GameDetail[]): DayCompletion {
     const [completeGames] = useCompleteGamesMutation();
     const [choicesByGameId, setChoicesByGameId] = useState<ChoicesByGameId>({});
     const submitRef = useLatestRef(submitGames);
-    useLeaveGuard(Object.keys(choicesByGameId).length > 0);
+    useLeaveGuard(Object.values(choicesByGameId).some(Boolean));
 
     function submitGames(gameIds: Set<string>): void {
         const completions = games
@@ -74,8 +74,8 @@ export function useDayCompletion(games: GameDetail[]): DayCompletion {
         if (isConfirmed) submitGames(new Set(games.map((game) => game.id)));
     }
 
-    const changeChoices = useCallback((gameId: string, choices: CrewChoices) => {
-        setChoicesByGameId((previous) => ({ ...previous, [gameId]: choices }));
+    const changeChoices = useCallback((game: GameDetail, choices: CrewChoices) => {
+        setChoicesByGameId((previous) => ({ ...previous, [game.id]: hasChangedChoices(game, choices) ? choices : undefined }));
     }, []);
     const completeGame = useCallback((gameId: string) => submitRef.current(new Set([gameId])), [submitRef]);
 

@@ -1,8 +1,8 @@
 import { type Href, router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import type { ColorName } from '../../styles/theme';
-import { formatMoney } from '../../utils/money';
 import type { SectionRow } from '../../utils/listRows';
+import { formatMoney } from '../../utils/money';
 import { AppText, Avatar, CardSegment, ListRow, SectionLabel } from '../common';
 
 /** One row of a pay list: a game, a stub line, a stub or an official. */

@@ -24,7 +24,6 @@ export function PayrollNotices({ summary, onReviewUnconfirmed }: PayrollNoticesP
             )}
             {unconfirmedCount > 0 && (
                 <Notice
-                    tone="info"
                     icon="account-clock-outline"
                     message={`${formatCount(unconfirmedCount, 'worked game is', 'worked games are')} not confirmed yet`}
                     action={{ label: 'See who', onPress: onReviewUnconfirmed }}

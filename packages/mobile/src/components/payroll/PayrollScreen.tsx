@@ -9,17 +9,16 @@ import { usePayrollRowPagesInfiniteQuery } from '../../state/pay/payEndpoints';
 import { layout } from '../../styles/layout';
 import { formatMoney } from '../../utils/money';
 import { formatCount, formatNumber } from '../../utils/text';
-import { Button, ButtonRow, EmptyState, Screen, SearchField } from '../common';
+import { Button, ButtonRow, EmptyState, NoMatches, Screen, SearchField } from '../common';
 import { AmountList } from '../pay/AmountList';
 import { HeaderAmount } from '../pay/HeaderAmount';
-import { NoMatches } from '../pay/NoMatches';
 import { TabHeader } from '../shell/TabHeader';
 import { createOwedItem } from './payrollItems';
 import { PayrollLinks, PayrollNotices } from './PayrollNotices';
 import { PeriodPill } from './PeriodPill';
 import { UnconfirmedSheet } from './UnconfirmedSheet';
 
-const MAX_OFFICIALS_WITHOUT_SEARCH = 10;
+const MAX_OFFICIALS_WITHOUT_SEARCH = 20;
 
 function PayrollActions({ officialCount, periodEnd }: { officialCount: number; periodEnd: string | undefined }): ReactElement {
     const { id: orgId } = useOrganization();

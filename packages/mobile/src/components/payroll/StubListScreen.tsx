@@ -7,9 +7,8 @@ import { useStubPagesInfiniteQuery } from '../../state/pay/payEndpoints';
 import { navigateBack } from '../../utils/navigation';
 import { getLocalDate } from '../../utils/time';
 import { formatDate } from '../../utils/timeFormat';
-import { EmptyState, Screen, SearchField, StackHeader } from '../common';
+import { EmptyState, NoMatches, Screen, SearchField, StackHeader } from '../common';
 import { AmountList } from '../pay/AmountList';
-import { NoMatches } from '../pay/NoMatches';
 import { createStubItem } from './payrollItems';
 
 const TEXTS_BY_STATUS: Record<PayStubStatus, { title: string; emptyTitle: string; emptyMessage: string }> = {

@@ -12,9 +12,9 @@ export function createOwedItem(row: PayrollRow, currency: string, periodEnd: str
         title: row.official_name,
         subtitle: joinDetails(
             row.game_count > 0 && formatCount(row.game_count, 'game'),
-            row.cancellation_fee_cents > 0 && 'cancellation fee',
-            row.draft_id && 'draft',
-            !row.is_active && 'former member'
+            row.cancellation_fee_cents > 0 && 'Cancellation fee',
+            row.draft_id && 'Draft',
+            !row.is_active && 'Former member'
         ),
         amountCents: row.owed_cents,
         currency,
@@ -45,7 +45,9 @@ function createReadyItem(draft: PayRunDraft): AmountItem {
 /** The drafts that cannot be issued come first. */
 export function createReviewItems(drafts: PayRunDraft[]): AmountItem[] {
     const problemItems = drafts.flatMap((draft) =>
-        draft.problem ? [{ ...createStubItem(draft, 'Can’t be issued yet'), subtitle: draft.problem.message }] : []
+        draft.problem
+            ? [{ ...createStubItem(draft, 'Can’t be issued yet'), subtitle: draft.problem.message, amountCents: undefined }]
+            : []
     );
     return [...problemItems, ...drafts.filter((draft) => !draft.problem).map(createReadyItem)];
 }

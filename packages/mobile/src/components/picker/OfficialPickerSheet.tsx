@@ -8,7 +8,7 @@ import { createSectionRows, type SectionRow } from '../../utils/listRows';
 import { joinDetails } from '../../utils/text';
 import { getLocalDate } from '../../utils/time';
 import { formatDate, formatTimeRange } from '../../utils/timeFormat';
-import { Button, ButtonRow, EmptyState, ListSheet, SearchField, SectionLabel } from '../common';
+import { Button, ButtonRow, EmptyState, ListSheet, NoMatches, SearchField, SectionLabel } from '../common';
 import { CandidateRow } from './CandidateRow';
 import { describeCandidate, describeConflict } from './candidateText';
 
@@ -40,7 +40,7 @@ function formatTitle(roleName: string): string {
 }
 
 function NoCandidates({ isSearching }: { isSearching: boolean }): ReactElement {
-    if (isSearching) return <EmptyState icon="magnify" title="No matches" message="Try another spelling." />;
+    if (isSearching) return <NoMatches />;
     return (
         <EmptyState
             icon="account-group-outline"

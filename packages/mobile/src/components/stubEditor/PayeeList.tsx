@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useOrganization } from '../../hooks/useOrganization';
 import type { Membership } from '../../state/api/endpoints.generated';
 import { usePageItems } from '../../state/api/paging';
-import { usePayeePagesInfiniteQuery } from '../../state/pay/payEndpoints';
-import { Avatar, CardSegment, EmptyState, ListRow, Screen, ScreenList, SearchField, StackHeader } from '../common';
+import { useMemberPagesInfiniteQuery } from '../../state/members/memberEndpoints';
+import { Avatar, CardSegment, EmptyState, ListRow, NoMatches, Screen, ScreenList, SearchField, StackHeader } from '../common';
+import { getMemberName } from '../members/memberText';
 import { HeaderCaption } from '../pay/HeaderAmount';
-import { NoMatches } from '../pay/NoMatches';
 
 function PayeeRow({ member }: { member: Membership }): ReactElement {
-    const name = member.display_name ?? member.invited_email ?? 'Official';
+    const name = getMemberName(member);
     return (
         <ListRow
             title={name}
@@ -24,7 +24,7 @@ function PayeeRow({ member }: { member: Membership }): ReactElement {
 export function PayeeList(): ReactElement {
     const { id: orgId } = useOrganization();
     const [searchText, setSearchText] = useState('');
-    const query = usePayeePagesInfiniteQuery({
+    const query = useMemberPagesInfiniteQuery({
         org_id: orgId,
         role: 'official',
         status: 'active',

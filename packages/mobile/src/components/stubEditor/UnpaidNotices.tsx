@@ -38,7 +38,6 @@ export function UnpaidNotices({ userId, period, gameLines, onFillPeriod }: Unpai
             )}
             {omittedLines.length > 0 && (
                 <Notice
-                    tone="info"
                     message={`${formatCount(omittedLines.length, 'unpaid game')} not on this stub: ${formatMoney(omittedCents, currency)}`}
                     action={{ label: 'Add', onPress: () => onFillPeriod(period) }}
                 />

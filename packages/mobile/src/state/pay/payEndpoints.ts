@@ -3,7 +3,6 @@ import {
     api,
     type GameDetail,
     type GameDetailPage,
-    type MembershipPage,
     type PayrollRowPage,
     type PayStubPage,
     type PayStubStatus,
@@ -25,7 +24,6 @@ export const {
     useStubPagesInfiniteQuery,
     usePayrollRowPagesInfiniteQuery,
     useUnconfirmedPagesInfiniteQuery,
-    usePayeePagesInfiniteQuery,
     useListCompletionDayQuery,
 } = api.injectEndpoints({
     endpoints: (build) => ({
@@ -38,9 +36,6 @@ export const {
         ),
         unconfirmedPages: build.infiniteQuery<UnconfirmedAssignmentPage, { org_id: string; limit: number }, Cursor>(
             definePagedEndpoint('/payroll/unconfirmed')
-        ),
-        payeePages: build.infiniteQuery<MembershipPage, SearchQuery & { role: 'official'; status: 'active' }, Cursor>(
-            definePagedEndpoint('/memberships')
         ),
         /** Loads every page, since one request completes the whole day. */
         listCompletionDay: build.query<GameDetail[], { org_id: string; date: string }>({
