@@ -123,7 +123,7 @@ export const scenes: Scene[] = [
     createImportScene('questions', 'Date,Time\n3/4,9:00 AM'),
     createImportScene('missing-columns', 'Fecha,Hora\n2030-04-17,9:00'),
     createImportScene('refused', 'Date,Time'),
-    createImportScene('progress', SCHEDULE, stallImport),
+    createImportScene('confirmation-loading', SCHEDULE, stallImport),
     createImportScene('result', SCHEDULE, confirmImport),
     { ...createImportScene('loading', SCHEDULE), setUp: stallRequests('/game-imports') },
     { ...createImportScene('error', SCHEDULE), setUp: failRequests('/game-imports') },

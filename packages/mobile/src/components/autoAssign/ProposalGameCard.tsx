@@ -6,7 +6,7 @@ import { spacing } from '../../styles/theme';
 import { formatVenue } from '../../utils/gameText';
 import { joinDetails } from '../../utils/text';
 import { formatTime } from '../../utils/timeFormat';
-import { AppText, Avatar, Card, IconButton, ListRow } from '../common';
+import { AppText, Avatar, Card, Icon, IconButton, ListRow } from '../common';
 import type { DraftGame, DraftSlot } from './proposalDraft';
 import { describeOpenSlot } from './proposalText';
 
@@ -33,6 +33,7 @@ function SlotRow({ slot, onChangeSlot, onDropSlots }: SlotActions & { slot: Draf
                     leading={<Avatar name={official.display_name} />}
                     title={official.display_name}
                     subtitle={joinDetails(source.role_name, isEdited && 'your pick')}
+                    trailing={<Icon name="swap-horizontal" size={24} />}
                     aria-label={`${source.role_name}: ${official.display_name}. Change`}
                     onPress={() => onChangeSlot(slot)}
                 />

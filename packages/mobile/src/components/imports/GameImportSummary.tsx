@@ -36,11 +36,13 @@ export function GameImportSummary({ result }: { result: GameImportResult }): Rea
     );
     const openDays = data?.days.filter((day) => day.open_slot_count > 0) ?? [];
 
+    // Zero if this was a retry of a confirmation that had been stored.
+    const importedCount = counts.created + counts.updated;
     const summary = (
         <>
             <EmptyState
                 icon="check"
-                title={`${formatCount(counts.created + counts.updated, 'game')} imported`}
+                title={importedCount > 0 ? `${formatCount(importedCount, 'game')} imported` : 'Your games are up to date'}
                 message={formatCountSummary(counts)}
             />
             {reopened_slot_count > 0 && (

@@ -5,12 +5,12 @@ import type { GameImportResult, GameImportTemplate } from '../../state/api/endpo
 import { useAppSelector } from '../../state/hooks';
 import { selectActiveRoles } from '../../state/rates/roleSelectors';
 import { formatCount, joinDetails } from '../../utils/text';
-import { type Action, HeaderCounts, Notice, Screen } from '../common';
+import { HeaderCounts, Notice, Screen } from '../common';
 import { ColumnSheet } from './ColumnMapping';
 import { CrewSheet } from './CrewSheet';
 import { DateSheet } from './DateOptions';
 import { createGameSections, type GameImportSession, getDefaultTemplate, type OpenSheet } from './gameSections';
-import { ImportHeader } from './ImportHeader';
+import { ImportHeader, type RestartAction } from './ImportHeader';
 import { describeTimezone, formatConfirmLabel, GAME_FIELD_LABELS, GAME_IMPORT_TITLE } from './importText';
 import { PreviewFooter } from './PreviewFooter';
 import { PreviewList } from './PreviewList';
@@ -19,7 +19,7 @@ interface GamePreviewProps {
     fileName: string;
     preview: GameImportResult;
     session: GameImportSession;
-    restartAction: Action;
+    restartAction: RestartAction;
 }
 
 interface PreviewSheetProps extends Pick<GamePreviewProps, 'preview' | 'session'> {
@@ -81,7 +81,7 @@ export function GamePreview({ fileName, preview, session, restartAction }: GameP
         <ImportHeader
             title={GAME_IMPORT_TITLE}
             subtitle={joinDetails(fileName, describeTimezone(reading))}
-            changeAction={restartAction}
+            restartAction={restartAction}
         >
             <HeaderCounts
                 counts={[

@@ -11,6 +11,7 @@ import { Button, EmptyState, ListRow, Notice, RowCard, Screen, ScreenScroll, Sta
 import { DateQuestions } from './DateOptions';
 import { GameImportSummary } from './GameImportSummary';
 import { GamePreview } from './GamePreview';
+import type { RestartAction } from './ImportHeader';
 import { ImportStatusScreen } from './ImportStatusScreen';
 import { GAME_FIELD_LABELS, GAME_IMPORT_TITLE } from './importText';
 import { useImportSession } from './useImportSession';
@@ -70,7 +71,11 @@ function GameImport({ file, onRestart }: { file: PickedFile; onRestart: () => vo
     );
     const session = useImportSession<GameImportOptions, GameImportResult>(sendImport);
     const { result, preview, failure } = session;
-    const restartAction = { label: 'Choose another file', onPress: () => session.requestRestart(onRestart) };
+    const restartAction: RestartAction = {
+        icon: 'folder-open-outline',
+        label: 'Choose another file',
+        onPress: () => session.requestRestart(onRestart),
+    };
 
     if (result) return <GameImportSummary result={result} />;
     if (preview && !failure && !session.isSaving) {

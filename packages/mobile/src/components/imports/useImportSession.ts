@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useLatestRef } from '../../hooks/useLatestRef';
 import { DISCARD_QUESTION, useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSave } from '../../hooks/useSave';
 import { type ApiFailure, toApiFailure } from '../../services/apiFailure';
@@ -82,9 +83,12 @@ export function useImportSession<Options extends TableOptions, Result>(
 
     const excludedRowNumbers = useMemo(() => new Set<number>(options.excluded_row_numbers), [options.excluded_row_numbers]);
 
+    // Retry must send the corrections made since the failure.
+    const optionsRef = useLatestRef(options);
+
     function sendConfirmation(): Promise<Result> {
         setUploadFraction(0);
-        return sendImport({ options, isDryRun: false, onProgress: setUploadFraction });
+        return sendImport({ options: optionsRef.current, isDryRun: false, onProgress: setUploadFraction });
     }
 
     async function requestRestart(restart: () => void): Promise<void> {

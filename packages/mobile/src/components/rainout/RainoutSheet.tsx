@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useLatestRef } from '../../hooks/useLatestRef';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useSave } from '../../hooks/useSave';
 import { useToast } from '../../hooks/useToast';
@@ -33,6 +34,13 @@ export function RainoutSheet({ gameIds, subtitle, onClose }: RainoutSheetProps):
     const request = { org_id: orgId, game_ids: gameIds, fee_percent: feePercent };
     const { currentData: impact, error, refetch } = useCancellationPreviewQuery(request, { skip: isSaving });
 
+    // Retry must send the fee chosen since the failure.
+    const requestRef = useLatestRef(request);
+
+    function sendCancellation(): Promise<CancelGamesResult> {
+        return cancelGames({ cancelGamesRequest: requestRef.current }).unwrap();
+    }
+
     function leaveScreen(): void {
         onClose();
         showToast(`${formatCount(gameIds.length, 'game')} canceled`);
@@ -58,9 +66,7 @@ export function RainoutSheet({ gameIds, subtitle, onClose }: RainoutSheetProps):
                     label="Cancel and notify"
                     disabled={!impact && !isSaving}
                     loading={isSaving}
-                    onPress={() =>
-                        save({ request: () => cancelGames({ cancelGamesRequest: request }).unwrap(), onSuccess: leaveScreen })
-                    }
+                    onPress={() => save({ request: sendCancellation, onSuccess: leaveScreen })}
                 />
             </ButtonRow>
         </Sheet>

@@ -6,6 +6,7 @@ import { useAppDispatch } from '../../state/hooks';
 import { importFile, type ImportRequest, importRosterText } from '../../state/imports/importRequests';
 import { formatCount } from '../../utils/text';
 import { Button, EmptyState, Screen, StackHeader } from '../common';
+import type { RestartAction } from '../imports/ImportHeader';
 import { ImportStatusScreen } from '../imports/ImportStatusScreen';
 import { createProblemSection, PreviewList } from '../imports/PreviewList';
 import { useImportSession } from '../imports/useImportSession';
@@ -14,10 +15,11 @@ import { type RosterSource, RosterSourceForm } from './RosterSourceForm';
 import { formatRosterRow, ROSTER_FIELD_LABELS, ROSTER_IMPORT_TITLE } from './rosterText';
 
 function RosterImportSummary({ result }: { result: RosterImportResult }): ReactElement {
+    const invitedCount = result.counts.created;
     const summary = (
         <EmptyState
             icon="email-check-outline"
-            title={`${formatCount(result.counts.created, 'official')} invited`}
+            title={invitedCount > 0 ? `${formatCount(invitedCount, 'official')} invited` : 'Already invited'}
             message="You can assign them as soon as they accept."
         />
     );
@@ -46,7 +48,8 @@ function RosterImport({ source: { text, file }, onRestart }: { source: RosterSou
     const session = useImportSession<RosterImportOptions, RosterImportResult>(sendImport, { hasTypedSource: !file });
     const { result, preview, failure } = session;
     const sourceName = file?.name ?? 'Pasted addresses';
-    const restartAction = {
+    const restartAction: RestartAction = {
+        icon: file ? 'folder-open-outline' : 'pencil-outline',
         label: file ? 'Choose another file' : 'Edit the list',
         onPress: () => session.requestRestart(onRestart),
     };

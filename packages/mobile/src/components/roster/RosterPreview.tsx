@@ -5,9 +5,9 @@ import type {
     RosterImportResult,
     RosterImportRow,
 } from '../../state/api/endpoints.generated';
-import { type Action, CheckRow, HeaderCounts, ListRow, Notice, Screen } from '../common';
+import { CheckRow, HeaderCounts, ListRow, Notice, Screen } from '../common';
 import { ColumnSheet, formatColumnSummary } from '../imports/ColumnMapping';
-import { ImportHeader } from '../imports/ImportHeader';
+import { ImportHeader, type RestartAction } from '../imports/ImportHeader';
 import { formatConfirmLabel } from '../imports/importText';
 import { PreviewFooter } from '../imports/PreviewFooter';
 import { createProblemSection, createSection, createSkippedSection, PreviewList } from '../imports/PreviewList';
@@ -35,7 +35,7 @@ interface RosterPreviewProps {
     sourceName: string;
     preview: RosterImportResult;
     session: ImportSession<RosterImportOptions, RosterImportResult>;
-    restartAction: Action;
+    restartAction: RestartAction;
 }
 
 function getNotice({ preview, session }: RosterPreviewProps): ReactElement | null {
@@ -70,7 +70,7 @@ export function RosterPreview(props: RosterPreviewProps): ReactElement {
         createSkippedSection(rows, formatRosterRow),
     ];
     const header = (
-        <ImportHeader title={ROSTER_IMPORT_TITLE} subtitle={sourceName} changeAction={restartAction}>
+        <ImportHeader title={ROSTER_IMPORT_TITLE} subtitle={sourceName} restartAction={restartAction}>
             <HeaderCounts
                 counts={[
                     { label: 'To invite', value: counts.created, markColor: 'acceptedMark' },
