@@ -51,7 +51,7 @@ describe('invites', () => {
 
     it('does not ask a user who has a name for one', async () => {
         await openFirstInvite({}, 'Dana Ortiz');
-        expect(screen.queryByLabelText('Your name')).toBeNull();
+        expect(screen.queryByLabelText('Your name')).not.toBeOnTheScreen();
     });
 
     it('closes the invite on Decline', async () => {

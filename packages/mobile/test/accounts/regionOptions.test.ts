@@ -16,6 +16,10 @@ describe('getTimezoneOptions', () => {
         expect(getTimezoneOptions('America/Detroit')[0]).toEqual({ value: 'America/Detroit', label: 'Eastern Time · Detroit' });
     });
 
+    it('lists the zones of the selected zone’s country before the others', () => {
+        expect(getTimezoneOptions('Australia/Sydney')[1].description).toMatch(/^Australia/);
+    });
+
     it('lists the selected zone once', () => {
         expect(getTimezoneOptions('America/Chicago').filter(({ value }) => value === 'America/Chicago')).toHaveLength(1);
     });

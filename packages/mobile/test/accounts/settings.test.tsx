@@ -1,14 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
-import Constants from 'expo-constants';
-import * as Linking from 'expo-linking';
 import * as WebBrowser from 'expo-web-browser';
-import { Platform, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import { STORAGE_KEYS } from '../../dev/services/storageKeys';
 import { API_URL, createAcceptedGame, createLeague, createUser, getTimeInHours, type TestUser } from '../support/league';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
 
+jest.mock('expo-constants', () => {
+    const constants = jest.requireActual('expo-constants');
+    return {
+        ...constants,
+        __esModule: true,
+        default: { ...constants.default, expoConfig: { version: '2.3.4', scheme: 'whistlebook' } },
+    };
+});
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => undefined) }));
 
 async function openSettings(user: TestUser) {
@@ -55,10 +61,8 @@ describe('profile and preferences', () => {
     });
 
     it('shows the version of the app config', async () => {
-        const replacedConfig = jest.replaceProperty(Constants, 'expoConfig', { version: '2.3.4' });
         await openOfficialSettings();
         expect(await screen.findByText('Whistlebook 2.3.4')).toBeOnTheScreen();
-        replacedConfig.restore();
     });
 
     it('opens Rates for an assigner', async () => {
@@ -114,7 +118,7 @@ describe('calendar link', () => {
         const oldUrl = await turnOnLink();
         await pressControl(buttonName);
         await pressControl(confirmLabel);
-        await waitFor(() => expect(screen.queryByText(oldUrl)).toBeNull());
+        await waitFor(() => expect(screen.queryByText(oldUrl)).not.toBeOnTheScreen());
         expect(await getFeedStatus(oldUrl)).toBe(404);
     });
 });

@@ -28,11 +28,13 @@ function getCityName(timezone: string): string {
 
 /** One option for each group of equivalent zones. A phone can report any member of a group, such as America/Detroit. */
 export function getTimezoneOptions(selectedTimezone: string): Option<string>[] {
-    const options = timezones.map(({ name, alternativeName, countryName, mainCities }) => ({
+    const selectedGroup = timezones.find(({ group }) => group.includes(selectedTimezone));
+    const domesticZones = timezones.filter(({ countryCode }) => countryCode === selectedGroup?.countryCode);
+    const foreignZones = timezones.filter((zone) => !domesticZones.includes(zone));
+    const options = [...domesticZones, ...foreignZones].map(({ name, alternativeName, countryName, mainCities }) => ({
         value: name,
         label: joinDetails(alternativeName, getCityName(name)),
         description: joinDetails(countryName, mainCities.join(', ')),
     }));
-    const selectedGroup = timezones.find(({ group }) => group.includes(selectedTimezone));
     return putSelectedFirst(options, selectedTimezone, joinDetails(selectedGroup?.alternativeName, getCityName(selectedTimezone)));
 }
