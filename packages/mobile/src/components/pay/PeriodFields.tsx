@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { DateTimeField } from '../common';
 
@@ -14,7 +14,7 @@ export function PeriodFields({ period, onChange }: { period: Period; onChange: (
     const changeStart = (date: string): void => onChange({ period_start: date, period_end: date > end ? date : end });
     const changeEnd = (date: string): void => onChange({ period_start: date < start ? date : start, period_end: date });
     return (
-        <View style={layout.row}>
+        <View style={[layout.row, styles.fields]}>
             <View style={layout.fill}>
                 <DateTimeField mode="date" label="From" value={start} onChange={changeStart} />
             </View>
@@ -24,3 +24,7 @@ export function PeriodFields({ period, onChange }: { period: Period; onChange: (
         </View>
     );
 }
+
+const styles = StyleSheet.create({
+    fields: { alignItems: 'flex-start' },
+});

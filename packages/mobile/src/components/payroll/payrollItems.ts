@@ -29,7 +29,7 @@ export function createStubItem(stub: PayStub, section: string): AmountItem {
         id: stub.id,
         section,
         title: stub.official_name,
-        subtitle: joinDetails(formatDateRange(stub.period_start, stub.period_end), formatStubGames(stub)),
+        subtitle: formatDateRange(stub.period_start, stub.period_end),
         amountCents: stub.net_cents,
         currency: stub.currency,
         hasAvatar: true,
