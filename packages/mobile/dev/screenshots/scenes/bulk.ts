@@ -103,6 +103,7 @@ async function sendInvites(page: Page): Promise<void> {
 }
 
 async function applyStaleProposal(page: Page, { api, orgId }: SceneContext): Promise<void> {
+    await page.getByRole('button', { name: /^Offer/ }).waitFor();
     const { items } = await api.send<{ items: GameDetail[] }>('GET', `/games?org_id=${orgId}`);
     await api.send('POST', `/games/${items.at(-1)?.id}/cancel`, {});
     await tapControl(page, /^Offer/);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ApiFailure } from '../../services/apiFailure';
-import { formatCount, formatNumber } from '../../utils/text';
+import { formatCount } from '../../utils/text';
 import { AppText, Button, Notice, Sheet } from '../common';
 
 const MAX_LISTED_CHANGE_COUNT = 4;
@@ -15,8 +15,8 @@ interface StaleProposalSheetProps {
 /** Says what changed between proposing and applying. */
 export function StaleProposalSheet({ failure, onProposeAgain, onDropSlots, onClose }: StaleProposalSheetProps): ReactElement {
     const assignmentIds: string[] = failure.details?.assignment_ids ?? [];
-    const messages = failure.details?.fields?.slice(0, MAX_LISTED_CHANGE_COUNT).map((field) => field.message) ?? [failure.message];
-    const unlistedCount = assignmentIds.length - messages.length;
+    // The slots of one changed game share a message.
+    const messages = [...new Set(failure.details?.fields?.map((field) => field.message) ?? [failure.message])];
 
     function proposeAgain(): void {
         onClose();
@@ -30,10 +30,12 @@ export function StaleProposalSheet({ failure, onProposeAgain, onDropSlots, onClo
 
     return (
         <Sheet title="Nothing was sent" subtitle="Something changed after this proposal was made." onClose={onClose}>
-            {messages.map((message, index) => (
-                <Notice key={index} tone="warning" message={message} />
+            {messages.slice(0, MAX_LISTED_CHANGE_COUNT).map((message) => (
+                <Notice key={message} tone="warning" message={message} />
             ))}
-            {unlistedCount > 0 && <AppText variant="secondary">{`And ${formatNumber(unlistedCount)} more.`}</AppText>}
+            {messages.length > MAX_LISTED_CHANGE_COUNT && (
+                <AppText variant="secondary">{`In all, ${formatCount(assignmentIds.length, 'slot')} can’t be offered.`}</AppText>
+            )}
             <Button label="Propose again" onPress={proposeAgain} />
             {assignmentIds.length > 0 && (
                 <Button

@@ -47,13 +47,14 @@ function renderListRow({ item: row }: { item: SectionRow<PreviewRow> }): ReactEl
     );
 }
 
-/** A virtualized list of titled cards. Empty sections are left out; long ones start collapsed, which keeps the later ones in reach. */
+/** A virtualized list of titled cards. Empty sections are left out; a long one starts collapsed if others follow it. */
 export function PreviewList({ sections, header }: { sections: PreviewSection[]; header?: ReactNode }): ReactElement {
     const [expandedTitles, setExpandedTitles] = useState<string[]>([]);
+    const lastTitle = sections.filter((section) => section.rowRenderers.length > 0).at(-1)?.title;
 
     function getVisibleRenderers({ title, rowRenderers }: PreviewSection): PreviewSection['rowRenderers'] {
         const fitsCollapsed = rowRenderers.length <= COLLAPSED_ROW_COUNT + 1;
-        if (fitsCollapsed || expandedTitles.includes(title)) return rowRenderers;
+        if (fitsCollapsed || title === lastTitle || expandedTitles.includes(title)) return rowRenderers;
         const label = `Show all ${formatNumber(rowRenderers.length)}`;
         const renderExpandRow = (): ReactElement => (
             <ListRow
