@@ -6,22 +6,30 @@ import { useOrganization } from '../../hooks/useOrganization';
 import { type MembershipDetail, useGetMembershipQuery } from '../../state/api/endpoints.generated';
 import { MEMBER_ROLE_LABELS } from '../../utils/memberText';
 import { formatDateTime } from '../../utils/timeFormat';
-import { AppText, Button, ButtonRow, Notice, QueryState, Screen, ScreenScroll, StackHeader } from '../common';
+import { AppText, Button, ButtonRow, EmptyState, Notice, QueryState, Screen, ScreenScroll, StackHeader } from '../common';
 import { OwedCard, QualificationsSection, UpcomingGamesSection } from './MemberSections';
 import { MemberStatusTag } from './MemberStatusTag';
 import { getMemberName, isCurrentMember } from './memberText';
 import { useInviteActions, useRevocation } from './useMemberActions';
+
+const MAX_TITLE_LENGTH = 24;
 
 interface MemberProps {
     member: MembershipDetail;
 }
 
 function MemberHeader({ member }: MemberProps): ReactElement {
+    const name = getMemberName(member);
     return (
         <StackHeader title={MEMBER_ROLE_LABELS[member.role]} trailing={<MemberStatusTag status={member.status} />}>
             <View>
-                <AppText variant="title" color="onHeader" role="heading" numberOfLines={3}>
-                    {getMemberName(member)}
+                <AppText
+                    variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+                    color="onHeader"
+                    role="heading"
+                    numberOfLines={3}
+                >
+                    {name}
                 </AppText>
                 {member.display_name && member.invited_email ? (
                     <AppText variant="secondary" color="onHeaderSecondary" selectable>
@@ -33,18 +41,37 @@ function MemberHeader({ member }: MemberProps): ReactElement {
     );
 }
 
-function StatusNotice({ member }: MemberProps): ReactElement | null {
+function StatusSummary({ member }: MemberProps): ReactElement | null {
     const { timezone } = useOrganization();
     const sentAt = formatDateTime(member.invited_at, timezone);
     switch (member.status) {
         case 'invited':
             return <Notice tone="warning" icon="email-outline" message={`Invite sent ${sentAt}. They haven’t answered yet.`} />;
         case 'declined':
-            return <Notice message={`They declined the invite sent ${sentAt}.`} />;
+            return (
+                <EmptyState
+                    icon="email-remove-outline"
+                    title="Invite declined"
+                    message={`It was sent ${sentAt}. You can invite them again.`}
+                />
+            );
         case 'revoked':
-            return <Notice message={member.invited_email ? 'They have no access in this role.' : 'They deleted their account.'} />;
+            return (
+                <EmptyState
+                    icon="account-off-outline"
+                    title="No access"
+                    message={member.invited_email ? 'You can invite them again at any time.' : 'They deleted their account.'}
+                />
+            );
         case 'active':
-            return member.role === 'assigner' ? <Notice message="Assigners manage games, officials, rates and payroll." /> : null;
+            if (member.role === 'official') return null;
+            return (
+                <EmptyState
+                    icon="clipboard-account-outline"
+                    title="Full access"
+                    message="Assigners manage games, officials, rates and payroll."
+                />
+            );
     }
 }
 
@@ -109,7 +136,7 @@ export function MemberScreen(): ReactElement {
             footer={member.invited_email && <MemberActions member={member} email={member.invited_email} />}
         >
             <ScreenScroll isRefreshable>
-                <StatusNotice member={member} />
+                <StatusSummary member={member} />
                 {member.role === 'official' && <OfficialSections member={member} />}
             </ScreenScroll>
         </Screen>
