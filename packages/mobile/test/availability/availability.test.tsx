@@ -137,8 +137,8 @@ describe('the Block time form', () => {
         await renderForm(await createLeague());
 
         await pressControl('Weekly');
-        await pressControl('Mon');
-        await pressControl('Thu');
+        await pressControl('Monday', 'checkbox');
+        await pressControl('Thursday', 'checkbox');
         await pressControl('Save');
 
         expect(await screen.findByText('Every Monday')).toBeOnTheScreen();

@@ -157,7 +157,7 @@ export const scenes: Scene[] = [
         isMain: true,
         interact: async (page) => {
             await tapControl(page, 'Weekly');
-            await tapControl(page, /^Wed$/);
+            await tapControl(page, 'Wednesday', 'checkbox');
         },
     },
 ];

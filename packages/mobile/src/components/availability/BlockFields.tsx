@@ -3,9 +3,9 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/theme';
-import { listWeekdays, WEEKDAY_NAMES } from '../calendar/monthDates';
-import { AppText, ChoiceChip, DateTimeField, RowCard, Section, SwitchRow } from '../common';
+import { DateTimeField, RowCard, SwitchRow } from '../common';
 import { type BlockValues, validateEndTime, validateFirstDate, validateLastDate } from './blockForm';
+import { WeekdaysField } from './WeekdaysField';
 
 interface FieldsProps {
     control: Control<BlockValues>;
@@ -33,39 +33,6 @@ function SwitchField({ control, name, title }: FieldsProps & { name: 'isAllDay' 
         <RowCard>
             <SwitchRow title={title} value={field.value} onChange={field.onChange} />
         </RowCard>
-    );
-}
-
-function WeekdaysField({ control }: FieldsProps): ReactElement {
-    const { field, fieldState } = useController({
-        control,
-        name: 'weekdays',
-        rules: { validate: (weekdays) => weekdays.length > 0 || 'Choose at least one day.' },
-    });
-
-    function toggleWeekday(weekday: number): void {
-        const otherWeekdays = field.value.filter((chosen) => chosen !== weekday);
-        field.onChange(field.value.includes(weekday) ? otherWeekdays : [...otherWeekdays, weekday]);
-    }
-
-    return (
-        <Section title="Every">
-            <View style={layout.wrappingRow}>
-                {listWeekdays().map((weekday) => (
-                    <ChoiceChip
-                        key={weekday}
-                        label={WEEKDAY_NAMES[weekday]?.slice(0, 3) ?? ''}
-                        selected={field.value.includes(weekday)}
-                        onPress={() => toggleWeekday(weekday)}
-                    />
-                ))}
-            </View>
-            {fieldState.error && (
-                <AppText variant="caption" color="error" aria-live="polite" style={styles.error}>
-                    {fieldState.error.message}
-                </AppText>
-            )}
-        </Section>
     );
 }
 
@@ -122,5 +89,4 @@ export function BlockFields({ control, today }: FieldsProps & { today: string })
 const styles = StyleSheet.create({
     fieldRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
     field: { flexGrow: 1, flexBasis: 130 },
-    error: { paddingTop: spacing.xs, paddingHorizontal: spacing.xs },
 });
