@@ -6,7 +6,7 @@ import { useOrganization } from '../../hooks/useOrganization';
 import { toApiFailure } from '../../services/apiFailure';
 import { useProposalQuery } from '../../state/proposals/proposalEndpoints';
 import { formatCount } from '../../utils/text';
-import { formatDate, formatDateRange } from '../../utils/timeFormat';
+import { formatDateRange } from '../../utils/timeFormat';
 import { AppText, Button, EmptyState, HeaderCounts, HeaderPill, QueryState, Screen, ScreenScroll, StackHeader } from '../common';
 import { type DateRange, DateRangeSheet } from './DateRangeSheet';
 import type { DraftSlot } from './proposalDraft';
@@ -23,7 +23,7 @@ interface ProposalHeaderProps {
 }
 
 function ProposalHeader({ range: { start_date, end_date }, slots, onChangeRange }: ProposalHeaderProps): ReactElement {
-    const rangeText = start_date === end_date ? formatDate(start_date) : formatDateRange(start_date, end_date);
+    const rangeText = formatDateRange(start_date, end_date);
     const userIds = slots?.flatMap((slot) => slot.official?.user_id ?? []) ?? [];
     return (
         <StackHeader
