@@ -7,6 +7,7 @@ module.exports = {
     exportName: 'api',
     hooks: { queries: true, lazyQueries: true, mutations: true },
     encodePathParams: true,
+    useUnknown: true,
     // Every query carries the one tag that refreshData() invalidates.
     endpointOverrides: [{ pattern: (_name, { verb }) => verb === 'get', providesTags: ['ServerData'] }],
 };

@@ -1,4 +1,4 @@
-import { OpenApiGeneratorV3, type RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { getSuccessStatuses, type Route } from '../src/routes/defineRoute.js';
 import { routes } from '../src/routes/index.js';
 import { errorSchema } from '../src/schemas/common.schema.js';
@@ -40,9 +40,9 @@ function describeRoute(route: Route): RouteConfig {
 }
 
 export function createOpenApiDocument(): object {
-    const generator = new OpenApiGeneratorV3([
+    const generator = new OpenApiGeneratorV31([
         { type: 'component', componentType: 'securitySchemes', name: 'bearer', component: { type: 'http', scheme: 'bearer' } },
         ...routes.map((route) => ({ type: 'route' as const, route: describeRoute(route) })),
     ]);
-    return generator.generateDocument({ openapi: '3.0.3', info: { title: 'Whistlebook API', version: '1.0.0' } });
+    return generator.generateDocument({ openapi: '3.1.0', info: { title: 'Whistlebook API', version: '1.0.0' } });
 }

@@ -1003,7 +1003,7 @@ export type ErrorBody = {
             [key: string]: number | null;
         };
         missing_fields?: string[];
-        [key: string]: any | null;
+        [key: string]: unknown;
     };
 };
 export type User = {
@@ -1089,11 +1089,11 @@ export type OwnAssignment = {
     /** Null while nobody is assigned */
     display_name: string | null;
     status: AssignmentStatus;
-    status_before_removal: AssignmentStatus | (any | null);
+    status_before_removal: AssignmentStatus | null;
     org_id: string;
     /** False for a row that is sent only for its cancellation fee */
     is_current: boolean;
-    removal_reason: RemovalReason | (any | null);
+    removal_reason: RemovalReason | null;
     decline_reason: string | null;
     responded_at: string | null;
     worked: boolean;
@@ -1159,7 +1159,7 @@ export type Sync = {
               /** Null while nobody is assigned */
               display_name: string | null;
               status: AssignmentStatus;
-              status_before_removal: AssignmentStatus | (any | null);
+              status_before_removal: AssignmentStatus | null;
           }
     )[];
     /** Issued this year or last, newest first */
@@ -1262,7 +1262,7 @@ export type RosterImportResult = {
     /** In a dry run, the invites over that limit. Above 0, confirming is refused. */
     excess_invite_count: number;
     /** Null for pasted text */
-    reading: RosterImportReading | (any | null);
+    reading: RosterImportReading | null;
 };
 export type RosterImportOptions = {
     /** Overrides the detected header row */
@@ -1539,7 +1539,7 @@ export type GameImportReading = {
     headers: ImportHeader[];
     columns: GameImportColumns;
     /** Null if no date depends on it */
-    date_order: DateOrder | (any | null);
+    date_order: DateOrder | null;
     /** Null if every date has its own */
     year: number | null;
     clock_format: ImportClockFormat;
@@ -1611,11 +1611,11 @@ export type Assignment = {
     /** Null while nobody is assigned */
     display_name: string | null;
     status: AssignmentStatus;
-    status_before_removal: AssignmentStatus | (any | null);
+    status_before_removal: AssignmentStatus | null;
     org_id: string;
     /** False for a row that is sent only for its cancellation fee */
     is_current: boolean;
-    removal_reason: RemovalReason | (any | null);
+    removal_reason: RemovalReason | null;
     decline_reason: string | null;
     responded_at: string | null;
     worked: boolean;
@@ -1808,7 +1808,7 @@ export type RefusedAssignment = {
             [key: string]: number | null;
         };
         missing_fields?: string[];
-        [key: string]: any | null;
+        [key: string]: unknown;
     };
 };
 export type AcceptAssignmentsResult = {
@@ -1893,7 +1893,7 @@ export type StubPreview = {
     period_end: string;
     lines: PayLineContent[];
     unpaid_before_period: UnpaidSummary;
-    draft: PayStubDetail | (any | null);
+    draft: PayStubDetail | null;
 };
 export type UpdateStubRequest = {
     version: number;
@@ -1967,7 +1967,7 @@ export type PayRunDraft = {
     official_name: string;
     organization_name: string;
     currency: string;
-    problem: StubProblem | (any | null);
+    problem: StubProblem | null;
 };
 export type PayRun = {
     currency: string;
@@ -2019,7 +2019,7 @@ export type AvailabilityBlock = {
     id: string;
     starts_at: string;
     ends_at: string;
-    weekly: WeeklyRepeat | (any | null);
+    weekly: WeeklyRepeat | null;
     /** Upcoming accepted games in the block. They stay accepted. */
     covered_games: CoveredGame[];
 };
@@ -2035,7 +2035,7 @@ export type CreateAvailabilityBlockRequest = {
     id?: string;
     starts_at: string;
     ends_at: string;
-    weekly?: WeeklyRepeatInput | (any | null);
+    weekly?: WeeklyRepeatInput | null;
 };
 export type BlockOccurrence = {
     block_id: string;
@@ -2075,11 +2075,11 @@ export type OfficialCandidate = {
     user_id: string;
     display_name: string;
     status: CandidateStatus;
-    reason: CandidateConflict | (any | null);
+    reason: CandidateConflict | null;
     /** Other games in this organization from Monday to Sunday. */
     week_game_count: number;
     /** The nearest game at the venue that day. */
-    same_venue_game: GameLabel | (any | null);
+    same_venue_game: GameLabel | null;
 };
 export type OfficialCandidatePage = {
     items: OfficialCandidate[];
