@@ -28,7 +28,8 @@ export function useLiveUpdates(): void {
         const appStateSubscription = AppState.addEventListener('change', (state) => state === 'active' && requestRefresh());
         const unsubscribeNetInfo = NetInfo.addEventListener(({ isConnected }) => {
             if (isConnected === false) dispatch(connectionChanged({ isOffline: true }));
-            else requestRefresh();
+            // Also when disconnected: the outcome of this request corrects a late answer or a wrong report.
+            requestRefresh();
         });
         return () => {
             closeSocket();
