@@ -14,7 +14,7 @@ function describeUnpaidAmount(assignment: OwnAssignment): Pick<UnpaidGame, 'kind
 }
 
 const selectShownOrganizations = createSelector([selectOfficialOrganizations, selectFilteredOrgId], (organizations, orgId) =>
-    organizations.filter(({ id }) => orgId === null || id === orgId)
+    organizations.filter(({ id }) => orgId === null || id === orgId).sort((first, second) => first.name.localeCompare(second.name))
 );
 
 /** The official's unpaid games and stubs in the filtered organizations, newest first. */
