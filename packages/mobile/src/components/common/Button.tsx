@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button as PaperButton, type ButtonProps as PaperButtonProps } from 'react-native-paper';
 import { type ColorName, radius, spacing, useAppTheme } from '../../styles/theme';
 import { typography } from '../../styles/typography';
-import type { IconName } from './Icon';
+import { Icon, type IconName } from './Icon';
 
 const VARIANTS = {
     primary: { mode: 'contained', text: 'onPrimary', fill: 'primary' },
@@ -29,7 +29,7 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled, lo
     return (
         <PaperButton
             mode={mode}
-            icon={icon}
+            icon={icon && (() => <Icon name={icon} size={18} color={disabled ? 'outline' : text} />)}
             textColor={colors[text]}
             buttonColor={fill && colors[fill]}
             disabled={disabled}
@@ -38,8 +38,8 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled, lo
             accessibilityLabel={label}
             maxFontSizeMultiplier={1.4}
             style={styles.button}
-            contentStyle={styles.content}
-            labelStyle={[typography.bodyStrong, !icon && !loading && styles.plainLabel]}
+            contentStyle={mode === 'outlined' ? styles.outlinedContent : styles.content}
+            labelStyle={[typography.bodyStrong, icon || loading ? styles.iconLabel : styles.plainLabel]}
         >
             {label}
         </PaperButton>
@@ -56,6 +56,9 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
     button: { borderRadius: radius.control },
     content: { minHeight: 48 },
+    // The outline adds a point at each edge.
+    outlinedContent: { minHeight: 46 },
+    iconLabel: { marginLeft: 22, marginRight: 14 },
     plainLabel: { marginHorizontal: spacing.md },
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
     rowItem: { flexGrow: 1, minWidth: '47%' },

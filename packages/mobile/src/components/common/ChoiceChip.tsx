@@ -58,8 +58,8 @@ export function ChipScroller({ children }: { children: ReactNode }): ReactElemen
 
 const styles = StyleSheet.create({
     chip: { borderRadius: radius.control, maxWidth: 260 },
-    label: { marginVertical: spacing.md, marginRight: spacing.md },
-    plainLabel: { marginLeft: spacing.md },
+    label: { marginVertical: spacing.md, marginRight: 10 },
+    plainLabel: { marginLeft: spacing.md, marginRight: spacing.md },
     scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
     scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });
