@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { screen, waitFor } from '@testing-library/react-native';
 import { readCache } from '../../src/services/cache';
 import { formatLongDate } from '../../src/utils/timeFormat';
@@ -129,7 +130,9 @@ describe('games tab', () => {
     it('exports the games as a CSV file', async () => {
         const { services } = await renderSeason();
         await pressControl('Export');
-        await waitFor(() => expect(JSON.stringify(services.files.shareCsv.mock.calls)).toContain('Otters'));
+        await waitFor(() => expect(services.files.shareCsv).toHaveBeenCalled());
+        const [, content] = services.files.shareCsv.mock.lastCall;
+        expect(Buffer.from(content).toString()).toContain('Otters');
     });
 
     it('counts all games of a long day but renders only those in view', async () => {

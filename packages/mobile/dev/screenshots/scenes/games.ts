@@ -26,7 +26,7 @@ async function createOrganization(server: DevServer): Promise<string> {
 
 /** Creates two consecutive games with 60-character names. The account itself has accepted the first one, whose id is returned. */
 async function createOwnGames({ api, orgId: org_id }: SceneContext): Promise<string> {
-    const { email } = await api.send<{ email: string }>('PATCH', '/me', { display_name: LONG_NAME });
+    const { email } = await api.send<{ email: string }>('PATCH', '/me', { display_name: LONG_NAME, notifications_enabled: false });
     const membership = await api.send<Membership>('POST', '/memberships', { org_id, email, role: 'official' });
     if (membership.status === 'invited') await api.send('POST', `/memberships/${membership.id}/accept`);
     const role = await api.send<OfficiatingRole>('POST', '/officiating-roles', { org_id, name: 'Referee', base_rate_cents: 4500 });
@@ -77,7 +77,7 @@ const dashboard: Scene = { name: 'dashboard', account: ACCOUNTS.assigner, path: 
 const games: Scene = { name: 'games', account: ACCOUNTS.assigner, path: '/games', isMain: true };
 const game: Scene = { name: 'game', account: ACCOUNTS.assigner, path: findGamePath(isFlaggedForDecline), isMain: true };
 const newGame: Scene = { name: 'game-new', account: ACCOUNTS.assigner, path: '/game/new' };
-const picker: Scene = { ...game, name: 'picker', interact: (page) => tapControl(page, 'Replace') };
+const picker: Scene = { ...game, name: 'picker', isMain: false, interact: (page) => tapControl(page, 'Replace') };
 const UNKNOWN_GAME_ID = '00000000-0000-4000-8000-000000000000';
 
 function createVariant(scene: Scene, suffix: string, overrides: Partial<Scene>): Scene {
@@ -110,6 +110,14 @@ export const scenes: Scene[] = [
     createOwnScene('game-long-names', (gameId) => `/game/${gameId}`),
 
     picker,
+    // An open sheet does not follow a resized viewport, so this scene starts small.
+    createVariant(picker, 'small', { setUp: (page) => page.setViewportSize({ width: 320, height: 568 }) }),
+    createVariant(picker, 'warning', {
+        interact: async (page) => {
+            await tapControl(page, 'Replace');
+            await tapControl(page, /Declined this game/);
+        },
+    }),
     createVariant(picker, 'loading', { setUp: stallRequests('/official-candidates') }),
     createVariant(picker, 'error', { setUp: failRequests('/official-candidates') }),
     createOwnScene('picker-long-names', getEditorPath, (page) => tapControl(page, /Unfilled/)),
@@ -120,6 +128,10 @@ export const scenes: Scene[] = [
     createVariant(newGame, 'duration', { interact: (page) => tapControl(page, /^Duration/) }),
     createVariant(newGame, 'invalid', { interact: (page) => tapControl(page, 'Save game') }),
     createVariant(game, 'edit', { path: findGamePath(isFlaggedForDecline, '/edit'), isMain: true }),
+    createVariant(game, 'edit-moved', {
+        path: findGamePath(isFlaggedForDecline, '/edit'),
+        interact: (page) => page.getByLabel('Venue', { exact: true }).fill('Lincoln High School'),
+    }),
     createVariant(game, 'reschedule', { path: findGamePath(({ status }) => status === 'canceled', '/edit') }),
     createOwnScene('game-edit-overlap', getEditorPath, async (page) => {
         await tapControl(page, /^Duration/);

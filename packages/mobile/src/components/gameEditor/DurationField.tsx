@@ -17,7 +17,7 @@ export function formatDuration(durationMin: number): string {
     return `${durationMin} min`;
 }
 
-export function validateDuration(text: string): true | string {
+function validateDuration(text: string): true | string {
     const durationMin = Number(text);
     const isValid = Number.isInteger(durationMin) && durationMin >= MIN_DURATION_MIN && durationMin <= MAX_DURATION_MIN;
     return isValid || `Enter ${MIN_DURATION_MIN} to ${MAX_DURATION_MIN} minutes.`;
