@@ -89,6 +89,7 @@ export const errorSchema = z
         details: z
             .looseObject({
                 fields: z.array(z.object({ field: z.string(), message: z.string() })).optional(),
+                assignment_ids: z.array(z.guid()).optional().describe('The slots of a proposal that can no longer be applied'),
                 ...importErrorDetailsShape,
             })
             .optional(),

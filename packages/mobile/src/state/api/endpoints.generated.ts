@@ -993,6 +993,8 @@ export type ErrorBody = {
             field: string;
             message: string;
         }[];
+        /** The slots of a proposal that can no longer be applied */
+        assignment_ids?: string[];
         /** Why an import was refused, such as columns_missing or row_count */
         cause?: string;
         questions?: ImportQuestion[];
@@ -1798,6 +1800,8 @@ export type RefusedAssignment = {
             field: string;
             message: string;
         }[];
+        /** The slots of a proposal that can no longer be applied */
+        assignment_ids?: string[];
         /** Why an import was refused, such as columns_missing or row_count */
         cause?: string;
         questions?: ImportQuestion[];
