@@ -47,6 +47,12 @@ describe('solveAssignments, for any input', () => {
 });
 
 describe('solveAssignments', () => {
+    it('fills the first slot of every crew before a second one when officials run short', async () => {
+        const slots = [0, 1, 0, 1].map((slotIndex) => buildSlot(9, { slotIndex }));
+        const userIds = await solveForUserIds(slots, [buildOfficial('first'), buildOfficial('second')]);
+        expect(userIds.map(Boolean)).toEqual([true, false, true, false]);
+    });
+
     it('moves an earlier choice to fill another slot', async () => {
         // Each slot has two candidates, and taking the first free one in order leaves the last slot with none.
         const slots = ['u8', 'u10', 'u12'].map((leagueKey) => buildSlot(9, { leagueKey }));

@@ -20,6 +20,7 @@ export function buildSlot(
         venueKey: 'north',
         leagueKey: 'u8',
         roleId: 'referee',
+        slotIndex: 0,
         declinedUserIds: [],
         ...values,
     };
@@ -45,6 +46,7 @@ const slotArbitrary = fc
         startHour: fc.integer({ min: 18 * 4, max: 30 * 4 }).map((quarterCount) => quarterCount / 4),
         durationHours: fc.constantFrom(0.25, 1, 1.5, 3),
         roleId: fc.constantFrom(...ROLE_IDS),
+        slotIndex: fc.nat(2),
         leagueKey: fc.constantFrom(...LEAGUE_KEYS),
         venueKey: fc.constantFrom(...VENUE_KEYS),
         declinedUserIds: fc.subarray(USER_IDS, { maxLength: 2 }),

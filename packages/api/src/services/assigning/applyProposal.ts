@@ -43,7 +43,7 @@ async function resolveRows({ db, organization }: OrganizationWrite, rows: Propos
         const official = officialsById.get(row.user_id);
         if (!official)
             throw new ApiError('not_an_official', 'Only your active officials can be assigned.', { user_id: row.user_id });
-        const slot = createSlot(game, assignment.officiating_role_id, getDeclinedUserIds(game.id), getDay);
+        const slot = createSlot(game, assignment, getDeclinedUserIds(game.id), getDay);
         return { ...row, index, officialName: official.name, game, slot };
     });
 }

@@ -26,6 +26,8 @@ export interface Slot extends Booking {
     venueKey: string;
     leagueKey: string;
     roleId: string;
+    /** The position in the crew. Crews list their most important role first. */
+    slotIndex: number;
     declinedUserIds: string[];
 }
 

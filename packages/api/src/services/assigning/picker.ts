@@ -56,7 +56,7 @@ async function loadSlot(db: Database, organization: Organization, query: Candida
     const gameId = query.game_id;
     const declinedUserIds = gameId ? (await loadDeclinedUserIds(db, organization.id, [gameId]))(gameId) : [];
     const game = { ...query, ends_at: getGameEnd(query) };
-    return createSlot(game, query.officiating_role_id, declinedUserIds, createDayLookup(organization.timezone));
+    return createSlot(game, query, declinedUserIds, createDayLookup(organization.timezone));
 }
 
 async function loadCrewUserIds(db: Database, orgId: string, query: CandidateQuery): Promise<string[]> {

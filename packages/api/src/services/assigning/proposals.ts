@@ -38,7 +38,8 @@ async function loadOpenSlots(db: Database, organization: Organization, range: Ti
         .innerJoin('games', 'games.id', 'assignments.game_id')
         .innerJoin('officiating_roles', 'officiating_roles.id', 'assignments.officiating_role_id')
         .select(GAME_LABEL_COLUMNS)
-        .select(['games.version', 'assignments.id as assignment_id', 'officiating_role_id', 'officiating_roles.name as role_name'])
+        .select(['games.version', 'assignments.id as assignment_id', 'slot_index'])
+        .select(['officiating_role_id', 'officiating_roles.name as role_name'])
         .where('assignments.org_id', '=', organization.id)
         .where('assignments.is_current', '=', true)
         .where('assignments.status', 'in', ['unfilled', 'declined'])
@@ -62,8 +63,8 @@ async function loadOpenSlots(db: Database, organization: Organization, range: Ti
         rows.map((row) => row.id)
     );
     const getDay = createDayLookup(organization.timezone);
-    return rows.map(({ assignment_id, officiating_role_id, role_name, version, ...game }) => ({
-        slot: createSlot(game, officiating_role_id, getDeclinedUserIds(game.id), getDay),
+    return rows.map(({ assignment_id, officiating_role_id, slot_index, role_name, version, ...game }) => ({
+        slot: createSlot(game, { officiating_role_id, slot_index }, getDeclinedUserIds(game.id), getDay),
         game,
         row: { assignment_id, officiating_role_id, role_name, game_id: game.id, game_version: version },
     }));

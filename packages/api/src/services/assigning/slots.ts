@@ -13,6 +13,12 @@ interface GameFields {
     venue_name: string;
 }
 
+interface CrewPosition {
+    officiating_role_id: string;
+    /** Only auto-assign compares it. */
+    slot_index?: number;
+}
+
 export function toInterval({ start, end }: TimeRange): Interval {
     return { startMs: start.getTime(), endMs: end.getTime() };
 }
@@ -30,14 +36,15 @@ export function createDayLookup(timezone: string): DayLookup {
     };
 }
 
-export function createSlot(game: GameFields, roleId: string, declinedUserIds: string[], getDay: DayLookup): Slot {
+export function createSlot(game: GameFields, position: CrewPosition, declinedUserIds: string[], getDay: DayLookup): Slot {
     return {
         startMs: game.starts_at.getTime(),
         endMs: game.ends_at.getTime(),
         day: getDay(game.starts_at),
         venueKey: toNameKey(game.venue_name),
         leagueKey: toNameKey(game.league_event),
-        roleId,
+        roleId: position.officiating_role_id,
+        slotIndex: position.slot_index ?? 0,
         declinedUserIds,
     };
 }

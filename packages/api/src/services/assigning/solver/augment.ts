@@ -1,18 +1,10 @@
-import { hasTimeConflict } from '../eligibility.js';
-import { assignSlot, getBookingsWithout, hasCapacity, type Schedule, type SlotNode, type Steps, unassignSlot } from './plan.js';
+import { assignSlot, canDisplace, type Schedule, type SlotNode, type Steps, unassignSlot } from './plan.js';
 import { findPreferredSchedule } from './preferences.js';
 
 // The search is bounded by work and not by time, so that the same input always gives the same proposal.
 const MAX_CANDIDATE_CHECK_COUNT = 2_000_000;
 // A slot whose distance reaches this is left open.
 const MAX_DISTANCE = 100;
-
-/** True if `schedule` could take `node` after giving up `other`. */
-function canDisplace(schedule: Schedule, node: SlotNode, other: SlotNode): boolean {
-    // Rejects most pairs before the bookings are copied.
-    if (schedule.proposedNodes.some((third) => third !== other && hasTimeConflict(third.slot, node.slot))) return false;
-    return hasCapacity(schedule.official, node.slot, getBookingsWithout(schedule, other));
-}
 
 /** Of the proposed slots whose official could take `node` instead, the one with the lowest distance. */
 function findNodeToDisplace(node: SlotNode): SlotNode | undefined {

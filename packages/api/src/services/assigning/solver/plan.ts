@@ -48,6 +48,13 @@ export function getBookingsWithout(schedule: Schedule, node: SlotNode): Booking[
     return schedule.bookings.filter((booking) => booking !== node.slot);
 }
 
+/** True if `schedule` could take `node` after giving up `other`. */
+export function canDisplace(schedule: Schedule, node: SlotNode, other: SlotNode): boolean {
+    // Rejects most pairs before the bookings are copied.
+    if (schedule.proposedNodes.some((third) => third !== other && hasTimeConflict(third.slot, node.slot))) return false;
+    return hasCapacity(schedule.official, node.slot, getBookingsWithout(schedule, other));
+}
+
 export function assignSlot(node: SlotNode, schedule: Schedule): void {
     node.assignee = schedule;
     schedule.bookings.push(node.slot);

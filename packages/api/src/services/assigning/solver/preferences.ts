@@ -45,6 +45,4 @@ export function* improvePreferences(nodes: SlotNode[]): Steps {
         yield* assignToPreferred(nodes);
         yield* swapToSameVenue(nodes);
     }
-    // The last pass may have freed an official for a slot that it had already visited.
-    yield* assignToPreferred(nodes.filter((node) => !node.assignee));
 }
