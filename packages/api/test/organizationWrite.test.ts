@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { describe, expect, it } from 'vitest';
 import { writeAsMember } from '../src/services/write/organizationWrite.js';
 import { createLeague, type TestLeague } from './support/factories.js';
@@ -38,6 +39,19 @@ describe('writeAsMember', () => {
         });
         await expect(write).rejects.toThrow('operation failed');
         expect(await server.getQueuedNotifications(league.official.id)).toEqual([]);
+    });
+
+    it('leaves connections for other organizations while 20 writes wait for one organization', async () => {
+        const busyLeague = await createLeague(server);
+        const otherLeague = await createLeague(server);
+        const gate = new EventEmitter();
+        const gateOpened = once(gate, 'open');
+        const waitingWrites = Array.from({ length: 20 }, () => writeAsAssigner(busyLeague, () => gateOpened));
+
+        const otherOrgId = await writeAsAssigner(otherLeague, async (write) => write.organization.id);
+        gate.emit('open');
+        await Promise.all(waitingWrites);
+        expect(otherOrgId).toBe(otherLeague.organization.id);
     });
 
     it('rejects a second lockUsers call that adds a user', async () => {

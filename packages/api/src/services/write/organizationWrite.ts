@@ -5,6 +5,7 @@ import type { MemberRole } from '../../db/schema.generated.js';
 import { createNotFoundError } from '../../errors.js';
 import { type Organization, requireMembership } from '../access.service.js';
 import { ChangeSet } from './changeSet.js';
+import { queueWrite } from './writeQueue.js';
 
 export interface Transaction {
     db: Database;
@@ -57,7 +58,7 @@ export async function writeToOrganizations<Result>(
     { orgIds, actorId }: { orgIds: string[]; actorId: string | null },
     operation: (writes: OrganizationWrite[], transaction: Transaction) => Promise<Result>
 ): Promise<Result> {
-    return context.db.transaction().execute(async (db) => {
+    const runWrite = async (db: Database): Promise<Result> => {
         const organizations = await lockOrganizations(db, orgIds);
         const transaction = { db, now: context.clock.now(), lockUsers: createUserLock(db) };
         const writes = organizations.map((organization) => ({
@@ -68,7 +69,8 @@ export async function writeToOrganizations<Result>(
         const result = await operation(writes, transaction);
         for (const write of writes) await write.changes.publish(db);
         return result;
-    });
+    };
+    return queueWrite(orgIds, () => context.db.transaction().execute(runWrite));
 }
 
 /** A write to one organization by a member, whose membership is checked while the lock is held. */
