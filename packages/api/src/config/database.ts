@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { enablePreparedStatements } from '../db/preparedStatements.js';
 import type { DB } from '../db/schema.generated.js';
 
 /** A connection pool or an open transaction. */
@@ -8,6 +9,9 @@ export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const DEFAULT_POOL_SIZE = 10;
+// The default random_page_cost assumes spinning disks, and makes the planner scan a whole table for a few hundred ids.
+// JIT compilation takes longer than the queries here run.
+const PLANNER_SETTINGS = 'SET random_page_cost = 1.1; SET jit = off';
 
 // By default pg parses a date in the process's time zone and returns a bigint as a string.
 pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
@@ -24,7 +28,11 @@ export function getConnectionOptions(databaseUrl: string): pg.ClientConfig {
 }
 
 export function createPool(databaseUrl: string, logger: Logger, maxConnectionCount = DEFAULT_POOL_SIZE): pg.Pool {
-    const pool = new pg.Pool({ ...getConnectionOptions(databaseUrl), max: maxConnectionCount });
+    const pool = new pg.Pool({
+        ...getConnectionOptions(databaseUrl),
+        max: maxConnectionCount,
+        onConnect: (client) => client.query(PLANNER_SETTINGS),
+    });
     const logConnectionError = (error: Error): void => logger.warn({ err: error }, 'PostgreSQL connection failed');
     // An 'error' event without a listener would end the process when PostgreSQL restarts.
     pool.on('error', logConnectionError);
@@ -33,5 +41,5 @@ export function createPool(databaseUrl: string, logger: Logger, maxConnectionCou
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-    return new Kysely<DB>({ dialect: new PostgresDialect({ pool }) });
+    return new Kysely<DB>({ dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }) });
 }

@@ -5,6 +5,7 @@ import { createNotFoundError } from '../errors.js';
 import { idParamsSchema, organizationQuerySchema } from '../schemas/common.schema.js';
 import { type Member, requireMembership } from '../services/access.service.js';
 import { authenticateToken, type Session } from '../services/session.service.js';
+import { authenticateSyncCaller, type SyncCaller } from '../services/sync/syncVersion.js';
 
 export interface RouteInput {
     params: unknown;
@@ -60,6 +61,13 @@ export const signedInAccess: AccessRule<Session, Session> = {
     name: 'signed_in',
     authenticate: (context, request) => authenticateToken(context, getBearerToken(request)),
     authorize: async (_context, session) => session,
+};
+
+/** As signedInAccess, with the caller's current /sync ETag. */
+export const syncAccess: AccessRule<SyncCaller, SyncCaller> = {
+    name: 'signed_in',
+    authenticate: (context, request) => authenticateSyncCaller(context, getBearerToken(request)),
+    authorize: async (_context, caller) => caller,
 };
 
 /** An active assigner of the organization named by `org_id` in the query or the body. */

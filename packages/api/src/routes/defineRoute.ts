@@ -1,6 +1,6 @@
 import { promisify } from 'node:util';
 import express, { type Request, type RequestHandler, type Response } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { AppContext } from '../context.js';
 import type { AccessRule } from '../middleware/access.js';
 import { parseInput } from '../middleware/validation.js';
@@ -73,7 +73,7 @@ function parseRequestPart<Output>(schema: z.ZodType<Output> | undefined, value: 
     return schema ? parseInput(schema, value) : (undefined as Output);
 }
 
-function sendResult(route: RouteMetadata, response: Response, result: unknown): void {
+function sendResult(route: Pick<RouteMetadata, 'response' | 'contentType'>, response: Response, result: unknown): void {
     if (!route.response) response.end();
     else if (route.contentType) response.type(route.contentType).send(result);
     else response.json(route.response.parse(result));
@@ -86,6 +86,7 @@ export function defineRoute<Identity, Caller, Params, Query, Body, Result = void
     const { access, handle, ...metadata } = definition;
     const readBody = promisify<Request, Response>(definition.readMultipartBody ?? readJsonBody);
     const [defaultStatus = 200] = getSuccessStatuses(metadata);
+    const output = { contentType: metadata.contentType, response: metadata.response && z.compile(metadata.response) };
 
     return {
         ...metadata,
@@ -102,7 +103,7 @@ export function defineRoute<Identity, Caller, Params, Query, Body, Result = void
 
             response.status(defaultStatus);
             const result = await handle({ context, caller, ...input, request, response });
-            if (!response.writableEnded) sendResult(metadata, response, result);
+            if (!response.writableEnded) sendResult(output, response, result);
         },
     };
 }

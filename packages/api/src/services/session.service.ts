@@ -1,5 +1,7 @@
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../config/database.js';
 import type { AppContext } from '../context.js';
+import { asPrepared } from '../db/preparedStatements.js';
 import { ApiError } from '../errors.js';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../utils/time.js';
 import { generateToken, hashToken } from '../utils/tokens.js';
@@ -23,18 +25,27 @@ export async function createSession(db: Database, userId: string, now: Date): Pr
     return token;
 }
 
-export async function authenticateToken({ db, clock }: AppContext, token: string): Promise<Session> {
+/** As authenticateToken, and the same query selects `expression`, which may refer to `sessions`. */
+export async function authenticateAndSelect<Value>(
+    { db, clock }: AppContext,
+    token: string,
+    expression: RawBuilder<Value>
+): Promise<{ session: Session; value: Value }> {
     const now = clock.now();
-    const session = await db
-        .selectFrom('sessions')
-        .select(['id', 'user_id', 'last_used_at'])
-        .where('token_hash', '=', hashToken(token))
-        .where('last_used_at', '>', addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS))
-        .executeTakeFirst();
-    if (!session) throw new ApiError('unauthenticated', 'Please sign in again.');
+    const { rows } = await sql<{ id: string; user_id: string; last_used_at: Date; value: Value }>`
+        SELECT id, user_id, last_used_at, ${expression} AS value FROM sessions
+        WHERE token_hash = ${hashToken(token)} AND last_used_at > ${addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS)}
+        ${asPrepared}`.execute(db);
+    const [row] = rows;
+    if (!row) throw new ApiError('unauthenticated', 'Please sign in again.');
 
-    if (now.getTime() - session.last_used_at.getTime() > LAST_USED_RESOLUTION_MS) {
-        await db.updateTable('sessions').set({ last_used_at: now }).where('id', '=', session.id).execute();
+    if (now.getTime() - row.last_used_at.getTime() > LAST_USED_RESOLUTION_MS) {
+        await db.updateTable('sessions').set({ last_used_at: now }).where('id', '=', row.id).execute();
     }
-    return { sessionId: session.id, userId: session.user_id };
+    return { session: { sessionId: row.id, userId: row.user_id }, value: row.value };
+}
+
+export async function authenticateToken(context: AppContext, token: string): Promise<Session> {
+    const { session } = await authenticateAndSelect(context, token, sql.lit(null));
+    return session;
 }

@@ -1,5 +1,6 @@
 import { type Expression, type ExpressionBuilder, type Selectable, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../config/database.js';
+import { asPrepared } from '../../db/preparedStatements.js';
 import type { Assignments, DB } from '../../db/schema.generated.js';
 import type { Assignment, PayStatus } from '../../schemas/assignment.schema.js';
 import { addMilliseconds, HOUR_MS } from '../../utils/time.js';
@@ -7,6 +8,28 @@ import { nameForAssigner } from '../games/officials.js';
 import { slotRateCents } from './slotRate.js';
 
 export const DECLINE_NOTICE_MS = 24 * HOUR_MS;
+
+const ROW_COLUMNS = [
+    'assignments.id',
+    'assignments.org_id',
+    'assignments.game_id',
+    'assignments.slot_index',
+    'assignments.is_current',
+    'assignments.officiating_role_id',
+    'assignments.user_id',
+    'assignments.status',
+    'assignments.status_before_removal',
+    'assignments.removal_reason',
+    'assignments.decline_reason',
+    'assignments.responded_at',
+    'assignments.worked',
+    'assignments.rate_cents_snapshot',
+    'assignments.cancellation_fee_cents',
+    'assignments.earned_cents',
+    'assignments.paid_stub_id',
+    'assignments.starts_at',
+    'assignments.game_status',
+] as const;
 
 type AssignmentRow = Selectable<Assignments>;
 
@@ -17,7 +40,7 @@ export interface AssignmentView extends Assignment {
     venue_name: string;
 }
 
-function getPayStatus(row: AssignmentRow): PayStatus {
+function getPayStatus(row: Pick<AssignmentRow, 'paid_stub_id' | 'earned_cents' | 'cancellation_fee_cents'>): PayStatus {
     if (row.paid_stub_id) return 'paid';
     if (row.earned_cents > 0) return 'expected';
     return row.cancellation_fee_cents > 0 ? 'fee_expected' : 'none';
@@ -28,7 +51,7 @@ export function canAnswer(row: Pick<AssignmentRow, 'status' | 'game_status' | 'w
     return row.status === 'pending' && (row.game_status === 'scheduled' || row.worked);
 }
 
-function getDeclineDeadline(row: AssignmentRow): Date | null {
+function getDeclineDeadline(row: Pick<AssignmentRow, 'status' | 'starts_at'>): Date | null {
     return row.status === 'accepted' ? addMilliseconds(row.starts_at, -DECLINE_NOTICE_MS) : null;
 }
 
@@ -40,7 +63,7 @@ export async function loadAssignmentsWhere(db: Database, condition: AssignmentCo
         .innerJoin('games', 'games.id', 'assignments.game_id')
         .innerJoin('officiating_roles', 'officiating_roles.id', 'assignments.officiating_role_id')
         .leftJoin('users', 'users.id', 'assignments.user_id')
-        .selectAll('assignments')
+        .select(ROW_COLUMNS)
         .select([
             'games.venue_name',
             'officiating_roles.name as role_name',
@@ -49,12 +72,14 @@ export async function loadAssignmentsWhere(db: Database, condition: AssignmentCo
         ])
         .orderBy('assignments.slot_index')
         .orderBy('assignments.id')
+        .modifyEnd(asPrepared)
         .execute();
-    return rows.map((row) => ({
-        ...row,
-        display_name: row.user_id ? row.display_name : null,
-        pay_status: getPayStatus(row),
-        can_answer: canAnswer(row),
-        decline_deadline: getDeclineDeadline(row),
-    }));
+    return rows.map((row) =>
+        Object.assign(row, {
+            display_name: row.user_id ? row.display_name : null,
+            pay_status: getPayStatus(row),
+            can_answer: canAnswer(row),
+            decline_deadline: getDeclineDeadline(row),
+        })
+    );
 }

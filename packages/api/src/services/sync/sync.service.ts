@@ -8,7 +8,7 @@ import type { Sync } from '../../schemas/sync.schema.js';
 import { selectOwnMemberships } from '../members/membershipQueries.js';
 import { loadSchedule } from './syncSchedule.js';
 import { loadStubs } from './syncStubs.js';
-import { loadSyncVersion } from './syncVersion.js';
+import { loadUserWithEtag, type SyncCaller } from './syncVersion.js';
 
 export interface SyncResult {
     etag: string;
@@ -50,7 +50,7 @@ async function loadRoles(db: Database, memberships: Membership[]): Promise<Sync[
 }
 
 async function loadSnapshot(db: Database, userId: string, now: Date): Promise<SyncResult> {
-    const { user, etag } = await loadSyncVersion(db, userId);
+    const { user, etag } = await loadUserWithEtag(db, userId);
     const memberships = await selectOwnMemberships(db, userId)
         .where('memberships.status', 'in', ['active', 'invited'])
         .orderBy('memberships.created_at')
@@ -67,14 +67,11 @@ async function loadSnapshot(db: Database, userId: string, now: Date): Promise<Sy
 }
 
 /** Returns the user's own data as one consistent snapshot, unless `cachedEtag` is still current. */
-export async function getSync({ db, clock }: AppContext, userId: string, cachedEtag?: string): Promise<SyncResult> {
-    if (cachedEtag) {
-        const { etag } = await loadSyncVersion(db, userId);
-        if (etag === cachedEtag) return { etag };
-    }
+export async function getSync({ db, clock }: AppContext, caller: SyncCaller, cachedEtag?: string): Promise<SyncResult> {
+    if (caller.etag === cachedEtag) return { etag: cachedEtag };
     return db
         .transaction()
         .setIsolationLevel('repeatable read')
         .setAccessMode('read only')
-        .execute((snapshot) => loadSnapshot(snapshot, userId, clock.now()));
+        .execute((snapshot) => loadSnapshot(snapshot, caller.userId, clock.now()));
 }

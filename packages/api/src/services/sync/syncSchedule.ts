@@ -1,12 +1,15 @@
 import { sql } from 'kysely';
 import type { Database } from '../../config/database.js';
 import { anyOf } from '../../db/operators.js';
+import { asPrepared } from '../../db/preparedStatements.js';
+import { gameSchema } from '../../schemas/game.schema.js';
 import type { CrewAssignment, Sync } from '../../schemas/sync.schema.js';
 import { toZonedTime } from '../../utils/time.js';
 import { isAnswerable, isAwaitingStub } from '../assignments/assignmentConditions.js';
 import { type AssignmentView, loadAssignmentsWhere } from '../assignments/assignmentView.js';
 
 const HISTORY_MONTH_COUNT = 12;
+const GAME_COLUMNS = gameSchema.keyof().options;
 
 // A canceled game stays on the schedule of those who were pending or accepted on it.
 const isOnSchedule = sql<boolean>`(assignments.is_current AND assignments.status_before_removal IS DISTINCT FROM 'declined')`;
@@ -38,6 +41,7 @@ function loadCrewRows(db: Database, ownRows: AssignmentView[]): Promise<CrewAssi
         .where((eb) => eb.not(eb('assignments.id', '=', anyOf(ownRows.map((row) => row.id)))))
         .orderBy('game_id')
         .orderBy('slot_index')
+        .modifyEnd(asPrepared)
         .execute();
 }
 
@@ -53,11 +57,12 @@ export async function loadSchedule(
 
     const games = await db
         .selectFrom('games')
-        .selectAll()
+        .select(GAME_COLUMNS)
         .where('id', '=', anyOf(ownRows.map((row) => row.game_id)))
         .orderBy('starts_at')
         .orderBy('id')
+        .modifyEnd(asPrepared)
         .execute();
     const crewRows = await loadCrewRows(db, ownRows);
-    return { games, assignments: [...ownRows.map((row) => ({ ...row, is_own: true as const })), ...crewRows] };
+    return { games, assignments: [...ownRows.map((row) => Object.assign(row, { is_own: true as const })), ...crewRows] };
 }

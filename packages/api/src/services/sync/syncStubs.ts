@@ -1,7 +1,12 @@
 import type { Database } from '../../config/database.js';
 import { anyOf } from '../../db/operators.js';
+import { asPrepared } from '../../db/preparedStatements.js';
+import { payLineSchema, payStubSchema } from '../../schemas/stub.schema.js';
 import type { Sync } from '../../schemas/sync.schema.js';
 import { toZonedTime } from '../../utils/time.js';
+
+const STUB_COLUMNS = payStubSchema.keyof().options;
+const LINE_COLUMNS = payLineSchema.keyof().options;
 
 function getStartOfLastYear(now: Date, timezone: string): Date {
     return toZonedTime(now, timezone).minus({ years: 1 }).startOf('year').toJSDate();
@@ -18,7 +23,7 @@ export async function loadStubs(
     const cutoffByOrgId = new Map(organizations.map(({ id, timezone }) => [id, getStartOfLastYear(now, timezone)]));
     const allStubs = await db
         .selectFrom('pay_stubs')
-        .selectAll()
+        .select(STUB_COLUMNS)
         .where('user_id', '=', userId)
         .where('status', '=', 'issued')
         .where('org_id', '=', anyOf(cutoffByOrgId.keys()))
@@ -29,9 +34,10 @@ export async function loadStubs(
 
     const linesQuery = db
         .selectFrom('pay_lines')
-        .selectAll()
+        .select(LINE_COLUMNS)
         .where('stub_id', '=', anyOf(stubs.map((stub) => stub.id)))
         .orderBy('stub_id')
-        .orderBy('line_index');
+        .orderBy('line_index')
+        .modifyEnd(asPrepared);
     return { stubs, lines: stubs.length > 0 ? await linesQuery.execute() : [], has_older_stubs: allStubs.length > stubs.length };
 }

@@ -1,34 +1,50 @@
 import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Database } from '../../config/database.js';
+import type { AppContext } from '../../context.js';
+import { asPrepared } from '../../db/preparedStatements.js';
 import { type User, userSchema } from '../../schemas/user.schema.js';
+import { authenticateAndSelect, type Session } from '../session.service.js';
 
 // Increment when the payload's shape or rules change, so that every cached copy is replaced.
 const PAYLOAD_VERSION = 1;
 const USER_COLUMNS = userSchema.keyof().options;
 
-export interface SyncVersion {
-    user: User;
-    etag: string;
-}
-
-// Every change to a membership, or to anything else of an organization, increments its data_version.
-const membershipVersions = sql<string[]>`ARRAY(
+// Everything on which the payload depends, for a query that includes `users`. Every change to a membership, or to
+// anything else of an organization, increments its data_version.
+const VERSION_SQL = `ROW(${USER_COLUMNS.map((column) => `users.${column}`).join(', ')}, ARRAY(
     SELECT memberships.id || ':' || organizations.data_version FROM memberships
     JOIN organizations ON organizations.id = memberships.org_id
     WHERE memberships.invited_email = users.email AND memberships.status IN ('active', 'invited')
     ORDER BY memberships.id
-)`;
+))::text`;
 
-/** Reads, in one query, everything on which the payload depends. */
-export async function loadSyncVersion(db: Database, userId: string): Promise<SyncVersion> {
-    const { membership_versions, ...user } = await db
+const userVersion = sql.raw<string>(VERSION_SQL);
+const sessionVersion = sql.raw<string>(`(SELECT ${VERSION_SQL} FROM users WHERE users.id = sessions.user_id)`);
+
+export interface SyncCaller extends Session {
+    /** The ETag of the payload that the caller would get now. */
+    etag: string;
+}
+
+/** The tag is weak because the same payload is sent in several encodings. */
+function createEtag(version: string): string {
+    return `W/"${createHash('sha256').update(`${PAYLOAD_VERSION} ${version}`).digest('base64url')}"`;
+}
+
+/** Checks the token and computes the ETag in one query, which is all that an unchanged sync costs. */
+export async function authenticateSyncCaller(context: AppContext, token: string): Promise<SyncCaller> {
+    const { session, value } = await authenticateAndSelect(context, token, sessionVersion);
+    return { ...session, etag: createEtag(value) };
+}
+
+export async function loadUserWithEtag(db: Database, userId: string): Promise<{ user: User; etag: string }> {
+    const { version, ...user } = await db
         .selectFrom('users')
         .select(USER_COLUMNS)
+        .select(userVersion.as('version'))
         .where('id', '=', userId)
-        .select(membershipVersions.as('membership_versions'))
+        .modifyEnd(asPrepared)
         .executeTakeFirstOrThrow();
-    const hash = createHash('sha256').update(JSON.stringify([PAYLOAD_VERSION, user, membership_versions]));
-    // The tag is weak because the same payload is sent in several encodings.
-    return { user, etag: `W/"${hash.digest('base64url')}"` };
+    return { user, etag: createEtag(version) };
 }
