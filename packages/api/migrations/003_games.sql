@@ -27,7 +27,8 @@ CREATE TABLE games (
     UNIQUE (id, org_id, starts_at, ends_at, status)
 );
 
-CREATE INDEX games_by_start ON games (org_id, starts_at, id);
+-- With status, the index alone answers the list of game days.
+CREATE INDEX games_by_start ON games (org_id, starts_at, id) INCLUDE (status);
 CREATE INDEX games_scheduled_by_end ON games (org_id, ends_at) WHERE status = 'scheduled';
 -- For the suggestions, which read only the first entry of each venue or league.
 CREATE INDEX games_by_venue ON games (org_id, lower(venue_name), (venue_address = ''), starts_at DESC);
@@ -85,6 +86,7 @@ CREATE TABLE assignments (
 );
 
 CREATE INDEX assignments_game ON assignments (game_id);
+CREATE INDEX assignments_open ON assignments (game_id) WHERE status IN ('unfilled', 'declined');
 CREATE INDEX assignments_user_by_start ON assignments (user_id, starts_at) WHERE user_id IS NOT NULL;
 CREATE INDEX assignments_current_by_start ON assignments (org_id, starts_at) WHERE is_current;
 CREATE INDEX assignments_unpaid ON assignments (org_id, user_id)

@@ -6,14 +6,17 @@ export const MAX_GAME_DURATION_MS = 600 * MINUTE_MS;
 
 // The conditions below are for a query that includes `games`.
 
-/** The number of declined and unfilled slots. A completed game has nothing left to fill. */
-export const openSlotCount = sql<number>`(
-    SELECT count(*) FROM assignments
-    WHERE assignments.game_id = games.id AND assignments.status IN ('unfilled', 'declined')
-        AND assignments.game_status = 'scheduled'
+const isScheduled = sql<boolean>`games.status = 'scheduled'`;
+
+// The statuses match the index assignments_open.
+const vacantSlotCount = sql<number>`(
+    SELECT count(*) FROM assignments WHERE assignments.game_id = games.id AND assignments.status IN ('unfilled', 'declined')
 )`;
 
-export const hasOpenSlots = sql<boolean>`(${openSlotCount} > 0)`;
+/** The number of declined and unfilled slots. A completed game has nothing left to fill, so its slots are not read. */
+export const openSlotCount = sql<number>`(CASE WHEN ${isScheduled} THEN ${vacantSlotCount} ELSE 0 END)`;
+
+export const hasOpenSlots = sql<boolean>`(${isScheduled} AND ${vacantSlotCount} > 0)`;
 
 /** The game has not ended and starts within `windowMs`. The lower bound on starts_at lets the query use its index. */
 export function isUpcoming(table: 'games' | 'assignments', now: Date, windowMs: number): RawBuilder<boolean> {
@@ -30,7 +33,7 @@ export function isFlagged(now: Date): RawBuilder<boolean> {
 }
 
 export function needsCompletion(now: Date): RawBuilder<boolean> {
-    return sql<boolean>`(games.status = 'scheduled' AND games.ends_at <= ${now})`;
+    return sql<boolean>`(${isScheduled} AND games.ends_at <= ${now})`;
 }
 
 export function isAtVenue(venueName: string): RawBuilder<boolean> {

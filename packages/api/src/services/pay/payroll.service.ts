@@ -67,9 +67,11 @@ export async function listPayrollRows(
         .select(['user_id', owedCents, gameCount, sql<number>`sum(cancellation_fee_cents)`.as('cancellation_fee_cents')])
         .where(isUnpaid(organization, period_end ?? getLocalDate(clock.now(), organization.timezone)))
         .groupBy('user_id');
+    // The limit forces a lookup per official. With a plain join, the planner overestimates `owed` and reads all users.
+    const payee = db.selectFrom('users').selectAll().where('id', '=', sql.ref<string>('owed.user_id')).limit(1);
     let query = db
         .selectFrom(owed.as('owed'))
-        .innerJoin('users', 'users.id', 'owed.user_id')
+        .crossJoinLateral(payee.as('users'))
         .select(['users.id as user_id', nameForAssigner.as('official_name'), 'owed_cents', 'game_count', 'cancellation_fee_cents']);
     const sortKey = parseCursor(cursor, nameSortKeySchema);
     if (sortKey) query = query.where(sql<SqlBool>`(lower(${nameForAssigner}), users.id) > (lower(${sortKey[0]}), ${sortKey[1]})`);
