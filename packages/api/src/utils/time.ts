@@ -36,4 +36,14 @@ export function getDateRange(startDate: string, endDate: string, timezone: strin
     return { start: getStartOfDay(startDate, timezone), end: getStartOfDay(addDays(endDate, 1), timezone) };
 }
 
+/** Caches `convert` by instant. A time zone conversion is slow, and the games of a bulk action share few start times. */
+export function memoizeByInstant<Result>(convert: (instant: Date) => Result): (instant: Date) => Result {
+    const resultByTimestamp = new Map<number, Result>();
+    return (instant) => {
+        const result = resultByTimestamp.get(instant.getTime()) ?? convert(instant);
+        resultByTimestamp.set(instant.getTime(), result);
+        return result;
+    };
+}
+
 export const systemClock = { now: (): Date => new Date() };

@@ -3,7 +3,7 @@ import type { AssignmentStatus, GameStatus } from '../../db/schema.generated.js'
 import type { GameExportQuery } from '../../schemas/gameImport.schema.js';
 import { createCsv, type CsvCell } from '../../utils/csv.js';
 import { mapInChunks } from '../../utils/eventLoop.js';
-import { addDays, getLocalDate, getStartOfDay, toZonedTime } from '../../utils/time.js';
+import { addDays, getLocalDate, getStartOfDay, memoizeByInstant, toZonedTime } from '../../utils/time.js';
 import type { Member } from '../access.service.js';
 import { loadOfficials } from '../games/officials.js';
 import { loadGamesWhere, type SlotRow, type StoredGame } from '../games/storedGame.js';
@@ -80,12 +80,10 @@ function loadExportedGames({ db }: AppContext, { organization }: Member, query: 
 export async function exportGames(context: AppContext, caller: Member, query: GameExportQuery): Promise<string> {
     const games = await loadExportedGames(context, caller, query);
     const formatSlot = await createSlotFormatter(context, caller.organization.id, games);
+    const getStartCells = memoizeByInstant((startsAt) => formatStart(startsAt, caller.organization.timezone));
     const header = [...GAME_HEADER, ...createCrewHeader(games)];
     const rows = await mapInChunks(games, (game) => {
-        const cells = [
-            ...formatGame(game, formatStart(game.starts_at, caller.organization.timezone)),
-            ...game.assignments.flatMap(formatSlot),
-        ];
+        const cells = [...formatGame(game, getStartCells(game.starts_at)), ...game.assignments.flatMap(formatSlot)];
         return header.map((_, index) => cells[index] ?? null);
     });
     return createCsv(header, rows);

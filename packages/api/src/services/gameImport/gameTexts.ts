@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { gameFieldsSchema } from '../../schemas/game.schema.js';
 import { cleanCellText } from '../tables/cellText.js';
 import { getCell } from '../tables/columns.js';
@@ -33,7 +34,7 @@ const LABEL_BY_FIELD: Record<TextField, string> = {
 const FIELDS_KEPT_WHEN_BLANK: TextField[] = ['venue_address', 'league_event', 'game_number', 'notes'];
 const PLACEHOLDER_NUMBER = /^(#?n\/?a|tb[ad]|nan|null|none|0|[-–?]+)$/i;
 
-const gameTextsSchema = gameFieldsSchema.omit({ starts_at: true, duration_min: true }).partial();
+const gameTextsSchema = z.compile(gameFieldsSchema.omit({ starts_at: true, duration_min: true }).partial());
 
 /** The texts that a row sets, within the editor's limits. An undefined field is one that the row does not change. */
 export type GameTexts = ReturnType<typeof gameTextsSchema.parse>;
@@ -56,7 +57,7 @@ export function getTextKey(field: TextField, text: string | null | undefined): s
     if (!text) return '';
     const key = cleanCellText(text)
         .toLowerCase()
-        .replace(/\s+/g, ' ')
+        .replace(/\s{2,}|\n/g, ' ')
         .replace(/[‘’]/g, "'")
         .replace(/[“”]/g, '"')
         .replace(/[–—]/g, '-');

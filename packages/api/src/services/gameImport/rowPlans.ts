@@ -26,8 +26,8 @@ export function planCreation(row: GameRow, defaults: GameDefaults, { organizatio
     const { league_event = defaults.fallback.name, venue_name = '' } = row.texts;
     const template = defaults.templateByLeague.get(getLeagueKey(league_event)) ?? defaults.fallback;
     const game = {
-        ...row.texts,
         org_id: organization.id,
+        ...row.texts,
         starts_at: row.startsAt,
         duration_min: row.durationMin ?? template.duration_min,
         league_event,

@@ -43,7 +43,7 @@ export async function planSchedule(
 
     const rowPlans = await mapInChunks(rows, (row): RowPlan => {
         try {
-            const rowPlan = { ...planRow(row), row_number: row.rowNumber };
+            const rowPlan = { row_number: row.rowNumber, ...planRow(row) };
             return rowPlan.plan && excludedRowNumbers.has(row.rowNumber) ? { ...rowPlan, ...EXCLUDED_OUTCOME } : rowPlan;
         } catch (error) {
             // The editor's rules refuse this change, for example because the game is on an issued stub.

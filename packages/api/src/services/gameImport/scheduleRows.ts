@@ -90,16 +90,18 @@ function parseRow(times: WrittenTimes, reader: RowReader): ScheduleRow {
     const date = times.date && resolver.resolveDate(times.date);
     const zone = readRowZone(times, reader);
     const startsAt = date && start ? resolver.resolveInstant(date, start, zone ?? defaultZone) : null;
-    const base = { rowNumber: row.rowNumber, texts: readGameTexts(row, columns) };
+    const { rowNumber } = row;
+    const texts = readGameTexts(row, columns);
 
     const status = getCell(row, columns.status);
-    if (CANCELED_STATUS.test(normalizeKeyword(status))) return { ...base, kind: 'canceled', status, startsAt, date };
+    if (CANCELED_STATUS.test(normalizeKeyword(status))) return { kind: 'canceled', rowNumber, texts, status, startsAt, date };
 
     if (!date) throw new InvalidRowError(dateText ? `“${getExcerpt(dateText)}” is not a date` : 'Date is missing');
     if (!start) throw new InvalidRowError(startText ? `Start time is “${getExcerpt(startText)}”` : 'Start time is missing');
     if (!startsAt) throw new InvalidRowError(`Clocks skip ${startText} that day, when daylight saving starts`);
     const minutesUntilEnd = getMinutesUntilEnd(times, startsAt, date, zone ?? defaultZone, resolver);
-    return { ...base, kind: 'game', startsAt, zone, durationMin: readDuration(getCell(row, columns.duration), minutesUntilEnd) };
+    const durationMin = readDuration(getCell(row, columns.duration), minutesUntilEnd);
+    return { kind: 'game', rowNumber, texts, startsAt, zone, durationMin };
 }
 
 export function readScheduleRow(times: WrittenTimes, reader: RowReader): ScheduleRow | RejectedRow {

@@ -3,7 +3,7 @@ import type { Database } from '../../config/database.js';
 import { anyOf } from '../../db/operators.js';
 import type { LineContent } from '../../schemas/stub.schema.js';
 import { indexBy } from '../../utils/collections.js';
-import { getDateRange, getLocalDate } from '../../utils/time.js';
+import { getDateRange, getLocalDate, memoizeByInstant } from '../../utils/time.js';
 import type { Organization } from '../access.service.js';
 
 /** What one assignment has earned: its base rate or its cancellation fee, never both. */
@@ -31,16 +31,6 @@ export function isUnpaid({ id, timezone }: Organization, periodEnd: string): Exp
     )`;
 }
 
-/** A time zone conversion is slow enough to matter in a pay run, where many rows share a start time. */
-function createLocalDateCache(timezone: string): (instant: Date) => string {
-    const datesByTimestamp = new Map<number, string>();
-    return (instant) => {
-        const date = datesByTimestamp.get(instant.getTime()) ?? getLocalDate(instant, timezone);
-        datesByTimestamp.set(instant.getTime(), date);
-        return date;
-    };
-}
-
 async function findEarnings(db: Database, organization: Organization, condition: Expression<SqlBool>): Promise<Earning[]> {
     const rows = await db
         .selectFrom('assignments')
@@ -55,8 +45,8 @@ async function findEarnings(db: Database, organization: Organization, condition:
         .orderBy('games.starts_at')
         .orderBy('assignments.id')
         .execute();
-    const getGameDate = createLocalDateCache(organization.timezone);
-    return rows.map(({ starts_at, ...row }) => ({ ...row, game_date: getGameDate(starts_at) }));
+    const getGameDate = memoizeByInstant((instant) => getLocalDate(instant, organization.timezone));
+    return rows.map(({ starts_at, ...row }) => ({ game_date: getGameDate(starts_at), ...row }));
 }
 
 /** Oldest game first. Without `userId`, for every official. */

@@ -3,7 +3,7 @@ import type { Database } from '../../config/database.js';
 import { groupBy, sumBy } from '../../utils/collections.js';
 import { createCsv } from '../../utils/csv.js';
 import { getCurrencyDigits } from '../../utils/format.js';
-import { getDateRange, getLocalDate } from '../../utils/time.js';
+import { getDateRange, getLocalDate, memoizeByInstant } from '../../utils/time.js';
 import type { Organization } from '../access.service.js';
 import { nameForAssigner } from '../games/officials.js';
 
@@ -73,10 +73,11 @@ function createAmountFormatter(currency: string): (stubs: Amounts[]) => string[]
 export async function exportStubs(db: Database, organization: Organization, startDate: string, endDate: string): Promise<string> {
     const stubs = await findIssuedStubs(db, organization, startDate, endDate);
     const formatAmounts = createAmountFormatter(organization.currency);
+    const getIssueDate = memoizeByInstant((instant) => getLocalDate(instant, organization.timezone));
     const rows = stubs.map((stub) => [
         stub.official_name,
         stub.email,
-        getLocalDate(stub.issued_at, organization.timezone),
+        getIssueDate(stub.issued_at),
         stub.period_start,
         stub.period_end,
         ...formatAmounts([stub]),

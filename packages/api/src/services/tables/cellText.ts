@@ -7,7 +7,7 @@ export function cleanCellText(text: string): string {
     return text
         .normalize('NFC')
         .replace(/\r\n?/g, '\n')
-        .replace(/[^\S\n]/g, ' ')
+        .replace(/[^\S\n ]/g, ' ')
         .replace(/(?!\n)[\p{Control}\p{Surrogate}]/gu, '')
         .trim()
         .replace(FORMULA_ESCAPE, '');
