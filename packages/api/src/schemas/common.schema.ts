@@ -90,6 +90,11 @@ export const errorSchema = z
             .looseObject({
                 fields: z.array(z.object({ field: z.string(), message: z.string() })).optional(),
                 assignment_ids: z.array(z.guid()).optional().describe('The slots of a proposal that can no longer be applied'),
+                attempts_left: z.int().optional().describe('With code_invalid'),
+                org_id: z.guid().optional().describe('With last_assigner'),
+                starts_at: instantSchema.optional().describe('With game_changed from an accept: the current value'),
+                venue_name: z.string().optional().describe('With game_changed from an accept: the current value'),
+                rate_cents: z.int().optional().describe('With game_changed from an accept: the current value'),
                 ...importErrorDetailsShape,
             })
             .optional(),

@@ -995,6 +995,16 @@ export type ErrorBody = {
         }[];
         /** The slots of a proposal that can no longer be applied */
         assignment_ids?: string[];
+        /** With code_invalid */
+        attempts_left?: number;
+        /** With last_assigner */
+        org_id?: string;
+        /** With game_changed from an accept: the current value */
+        starts_at?: string;
+        /** With game_changed from an accept: the current value */
+        venue_name?: string;
+        /** With game_changed from an accept: the current value */
+        rate_cents?: number;
         /** Why an import was refused, such as columns_missing or row_count */
         cause?: string;
         questions?: ImportQuestion[];
@@ -1802,6 +1812,16 @@ export type RefusedAssignment = {
         }[];
         /** The slots of a proposal that can no longer be applied */
         assignment_ids?: string[];
+        /** With code_invalid */
+        attempts_left?: number;
+        /** With last_assigner */
+        org_id?: string;
+        /** With game_changed from an accept: the current value */
+        starts_at?: string;
+        /** With game_changed from an accept: the current value */
+        venue_name?: string;
+        /** With game_changed from an accept: the current value */
+        rate_cents?: number;
         /** Why an import was refused, such as columns_missing or row_count */
         cause?: string;
         questions?: ImportQuestion[];
