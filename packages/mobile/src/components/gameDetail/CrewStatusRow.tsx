@@ -11,6 +11,7 @@ import { isHeldStatus } from '../games/slotStatus';
 interface CrewStatusRowProps {
     slot: Assignment;
     gameStatus: GameStatus;
+    isEditable: boolean;
     isDisabled: boolean;
     onOpenPicker: () => void;
     onAskAgain: () => void;
@@ -29,9 +30,9 @@ function formatPay(slot: Assignment, currency: string): string | null {
     return slot.cancellation_fee_cents > 0 ? `${formatMoney(slot.cancellation_fee_cents, currency)} cancellation fee` : null;
 }
 
-export function CrewStatusRow({ slot, gameStatus, isDisabled, onOpenPicker, onAskAgain }: CrewStatusRowProps): ReactElement {
+export function CrewStatusRow(props: CrewStatusRowProps): ReactElement {
+    const { slot, gameStatus, isEditable, isDisabled, onOpenPicker, onAskAgain } = props;
     const { currency } = useOrganization();
-    const isEditable = gameStatus === 'scheduled';
     return (
         <View>
             <ListRow

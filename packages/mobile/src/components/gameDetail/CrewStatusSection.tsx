@@ -10,6 +10,7 @@ import { useAssignSlot } from './useAssignSlot';
 
 export function CrewStatusSection({ game }: { game: GameDetail }): ReactElement {
     const isOffline = useAppSelector(selectIsOffline);
+    const isEditable = game.status === 'scheduled' && !isOffline;
     const { assignOfficial, isAssigning } = useAssignSlot();
     const [pickedSlotId, setPickedSlotId] = useState<string | null>(null);
     // The picker closes if another assigner replaces the row meanwhile.
@@ -21,7 +22,8 @@ export function CrewStatusSection({ game }: { game: GameDetail }): ReactElement 
                 key={slot.id}
                 slot={slot}
                 gameStatus={game.status}
-                isDisabled={isAssigning || isOffline}
+                isEditable={isEditable}
+                isDisabled={isAssigning}
                 onOpenPicker={() => setPickedSlotId(slot.id)}
                 onAskAgain={() => assignOfficial(slot, slot)}
             />
@@ -29,7 +31,7 @@ export function CrewStatusSection({ game }: { game: GameDetail }): ReactElement 
     }
 
     return (
-        <Section title={game.status === 'scheduled' ? 'Crew · tap a slot to change it' : 'Crew'}>
+        <Section title={isEditable ? 'Crew · tap a slot to change it' : 'Crew'}>
             <RowCard>
                 {game.assignments.map(renderSlot)}
                 {game.assignments.length === 0 && (

@@ -75,7 +75,7 @@ export function OfficialPickerSheet(props: OfficialPickerSheetProps): ReactEleme
             if (candidate.status === 'warning') {
                 const isConfirmed = await confirm({
                     title: `Assign ${candidate.display_name} anyway?`,
-                    message: `${describeConflict(candidate.reason, timezone)}. They can still accept or decline.`,
+                    message: `${describeConflict(candidate.reason, timezone)}. You can still ask them to work it.`,
                     confirmLabel: 'Assign anyway',
                 });
                 if (!isConfirmed) return;
