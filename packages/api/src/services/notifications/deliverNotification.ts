@@ -1,15 +1,19 @@
 import type { Selectable } from 'kysely';
 import type { AppContext } from '../../context.js';
 import type { Users } from '../../db/schema.generated.js';
+import { enqueueJobs } from '../../jobs/queue.js';
 import { EMPTY_PUSH_TOKEN } from '../accounts/signOut.js';
+import { getQuietHoursEnd } from '../reminders/sendingHours.js';
 import { composeNotification, createNotificationMail, createPushMessage, type Notification } from './compose.js';
-import type { NotificationPayload } from './events.js';
+import type { NotificationEvent, NotificationPayload } from './events.js';
 import { createNotices } from './notices.js';
 import { loadNotificationState, type NotificationState } from './state.js';
 
 type User = Selectable<Users>;
 
-/** Returns whether the push was delivered. A token that the gateway reports as dead is deleted. */
+const REMINDER_TYPES: NotificationEvent['type'][] = ['answer_reminder', 'game_reminder', 'flag_reminder'];
+
+/** Returns whether the push was delivered. A token that the gateway reports as invalid is deleted. */
 async function sendPush({ db, pushService }: AppContext, user: User, notification: Notification): Promise<boolean> {
     if (!pushService || !user.push_id || !user.push_platform || !user.notifications_enabled) return false;
     const recipient = { userId: user.id, token: user.push_id, platform: user.push_platform };
@@ -44,6 +48,12 @@ async function isActiveMember({ db }: AppContext, { org_id, user_id }: Notificat
     return membership !== undefined;
 }
 
+/** A retry or a backlog can delay a reminder into the quiet hours. Returns their end in that case, and otherwise null. */
+function getDeferralTime({ now, organization }: NotificationState, { notices }: Notification): Date | null {
+    const isReminder = notices.every((notice) => REMINDER_TYPES.includes(notice.type));
+    return isReminder ? getQuietHoursEnd(now, organization.timezone) : null;
+}
+
 /** Sends one message for the events of `payload` that are still true. Rejects if it has to be retried. */
 export async function deliverNotification(context: AppContext, payload: NotificationPayload): Promise<void> {
     const user = await context.db.selectFrom('users').selectAll().where('id', '=', payload.user_id).executeTakeFirst();
@@ -55,6 +65,9 @@ export async function deliverNotification(context: AppContext, payload: Notifica
     const state = await loadNotificationState(context.db, { ...payload, events }, context.clock.now());
     const notification = composeNotification(createNotices(state, events), state.organization);
     if (!notification) return;
+
+    const deferralTime = getDeferralTime(state, notification);
+    if (deferralTime) return enqueueJobs(context.db, 'send_notification', [payload], deferralTime);
 
     const sendMail = async (): Promise<void> => {
         const replyTo = await findReplyAddresses(context, state, notification, payload.actor_id);

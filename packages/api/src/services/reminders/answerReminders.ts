@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import type { AppContext } from '../../context.js';
 import { anyOf } from '../../db/operators.js';
 import type { ReminderResult } from '../../schemas/reminder.schema.js';
-import { toZonedTime } from '../../utils/time.js';
 import type { Member } from '../access.service.js';
-import { isWithinHours, queueReminders, type Reminder, type ReminderRun, SENDING_HOURS } from './delivery.js';
+import { queueReminders, type Reminder, type ReminderRun } from './delivery.js';
+import { getQuietHoursEnd } from './sendingHours.js';
 
 type AnswerReminder = Reminder<{ type: 'answer_reminder'; assignment_id: string }>;
 
@@ -68,14 +68,6 @@ export async function queueDueAnswerReminders(run: ReminderRun): Promise<void> {
 
 function countUsers(reminders: Reminder[]): number {
     return new Set(reminders.map((reminder) => reminder.userId)).size;
-}
-
-/** The start of the next sending hours, or null during them. */
-function getQuietHoursEnd(now: Date, timezone: string): Date | null {
-    const localTime = toZonedTime(now, timezone);
-    if (isWithinHours(localTime.hour, SENDING_HOURS)) return null;
-    const morning = localTime.hour < SENDING_HOURS.start ? localTime : localTime.plus({ days: 1 });
-    return morning.set({ hour: SENDING_HOURS.start }).startOf('hour').toJSDate();
 }
 
 /** Works with the organization's reminders switched off too. In quiet hours it leaves the sending to sendDueReminders. */

@@ -6,14 +6,6 @@ import { getLocalDate } from '../../utils/time.js';
 import type { Organization } from '../access.service.js';
 import type { NotificationEvent } from '../notifications/events.js';
 
-/** Local hours, from `start` up to but not including `end`. */
-export interface HourRange {
-    start: number;
-    end: number;
-}
-
-export const SENDING_HOURS: HourRange = { start: 7, end: 21 };
-
 export interface ReminderRun {
     db: Database;
     organization: Pick<Organization, 'id' | 'timezone' | 'reminders_enabled'>;
@@ -25,10 +17,6 @@ export interface ReminderRun {
 export interface Reminder<Event extends NotificationEvent = NotificationEvent> {
     userId: string;
     event: Event;
-}
-
-export function isWithinHours(hour: number, { start, end }: HourRange): boolean {
-    return hour >= start && hour < end;
 }
 
 /** Returns the users who have had no reminder of `kind` today. Of concurrent transactions, only one gets each user. */

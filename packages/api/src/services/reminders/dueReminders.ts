@@ -2,7 +2,8 @@ import type { AppContext } from '../../context.js';
 import { addDays, getDateRange, getLocalDate, toZonedTime } from '../../utils/time.js';
 import { isFlagged } from '../games/gameConditions.js';
 import { queueDueAnswerReminders } from './answerReminders.js';
-import { type HourRange, isWithinHours, queueReminders, type Reminder, type ReminderRun, SENDING_HOURS } from './delivery.js';
+import { queueReminders, type Reminder, type ReminderRun } from './delivery.js';
+import { type HourRange, isWithinHours, SENDING_HOURS } from './sendingHours.js';
 
 const MORNING_HOURS: HourRange = { start: SENDING_HOURS.start, end: 12 };
 const EVENING_HOURS: HourRange = { start: 18, end: SENDING_HOURS.end };
