@@ -4,7 +4,7 @@ import { createAcceptedGame, createGame, getTimeInHours, type TestLeague, type T
 import { deliverMessages, discardQueuedJobs } from '../support/jobs.js';
 import { createLeagueWithPushTokens, queueEvents } from '../support/notificationFactories.js';
 import { completeGame, createWorkedGame } from '../support/payFactories.js';
-import { cancelGame, postAssign, postDecline, putGame, reloadGame } from '../support/scheduleFactories.js';
+import { buildSlot, cancelGame, postAssign, postDecline, putGame, reloadGame } from '../support/scheduleFactories.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -37,6 +37,16 @@ describe('a delayed notification', () => {
         const canceled = await cancelGame(league, game);
         await putGame(league, canceled, { starts_at: getTimeInHours(server, 96) }).expect(200);
         expect(await getDeliveredTitles(league.official)).toEqual(['New game to answer']);
+    });
+
+    it('keeps the cancellation, with the old start, of a game that has been rescheduled to another official', async () => {
+        const game = await createAcceptedGame(server, league);
+        await discardQueuedJobs(server);
+        const canceled = await cancelGame(league, game);
+        const slots = [buildSlot(league.referee, league.otherOfficial)];
+        await putGame(league, canceled, { starts_at: getTimeInHours(server, 96), slots }).expect(200);
+        const { pushes } = await deliverMessages(server, league.official);
+        expect(pushes).toMatchObject([{ title: 'Game canceled', body: expect.stringContaining('Wed, Mar 17, 12:00 PM') }]);
     });
 
     it('drops the removal of an official who is on the game again', async () => {

@@ -32,7 +32,7 @@ export function getChangedRows(plan: GamePlan): SlotRow[] {
 }
 
 /** Returns the event for the official of `row`, or no event if the slot is unfilled. */
-export function createRowEvents(row: SlotRow, type: 'assigned' | 'game_canceled' | 'confirmation_requested'): PlannedEvent[] {
+export function createRowEvents(row: SlotRow, type: 'assigned' | 'confirmation_requested'): PlannedEvent[] {
     return row.user_id ? [{ userId: row.user_id, event: { type, assignment_id: row.id } }] : [];
 }
 
@@ -41,6 +41,10 @@ function toSnapshot({ starts_at, duration_min, venue_name, playing_field_name }:
 }
 
 /** As `createRowEvents`, for the events that describe the game as the official knew it before the change. */
-export function createChangeEvents(row: SlotRow, type: 'game_changed' | 'unassigned', previous: StoredGame): PlannedEvent[] {
+export function createChangeEvents(
+    row: SlotRow,
+    type: 'game_changed' | 'game_canceled' | 'unassigned',
+    previous: StoredGame
+): PlannedEvent[] {
     return row.user_id ? [{ userId: row.user_id, event: { type, assignment_id: row.id, previous: toSnapshot(previous) } }] : [];
 }

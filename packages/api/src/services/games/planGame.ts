@@ -116,7 +116,7 @@ export function planCancellation(stored: StoredGame, feePercent = 0): GamePlan {
         previous: stored,
         game: { ...stored, status: 'canceled', assignments: stored.assignments.map((row) => cancelRow(row, feePercent)) },
         retiredRows: [],
-        events: stored.assignments.filter(isHeld).flatMap((row) => createRowEvents(row, 'game_canceled')),
+        events: stored.assignments.filter(isHeld).flatMap((row) => createChangeEvents(row, 'game_canceled', stored)),
     };
 }
 

@@ -12,10 +12,10 @@ export interface GameSnapshot {
  */
 export type NotificationEvent =
     | { type: 'assigned'; assignment_id: string }
-    // `previous` is the game as the official knew it, if the same write also changed it.
-    | { type: 'unassigned'; assignment_id: string; previous?: GameSnapshot }
+    // `previous` is the game before the write, as the official knew it.
+    | { type: 'unassigned'; assignment_id: string; previous: GameSnapshot }
     | { type: 'game_changed'; assignment_id: string; previous: GameSnapshot }
-    | { type: 'game_canceled'; assignment_id: string }
+    | { type: 'game_canceled'; assignment_id: string; previous: GameSnapshot }
     | { type: 'assignment_declined'; assignment_id: string }
     | { type: 'confirmation_requested'; assignment_id: string }
     | { type: 'game_payable'; assignment_id: string }

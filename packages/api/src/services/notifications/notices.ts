@@ -1,4 +1,4 @@
-import type { PushMessage } from '../../context.js';
+import type { PushMessage, PushTarget } from '../../context.js';
 import { formatMoney } from '../../utils/format.js';
 import { canAnswer } from '../assignments/assignmentView.js';
 import type { NotificationEvent } from './events.js';
@@ -30,10 +30,8 @@ function describeAssignmentEvent(state: NotificationState, event: AssignmentEven
     switch (event.type) {
         case 'assigned':
             return { title: 'New game to answer', body: slot };
-        case 'unassigned': {
-            const knownGame = event.previous ? applySnapshot(game, event.previous) : game;
-            return { title: 'You’re no longer on this game', body: formatSlot(knownGame) };
-        }
+        case 'unassigned':
+            return { title: 'You’re no longer on this game', body: formatSlot(applySnapshot(game, event.previous)) };
         case 'game_changed': {
             const changes = formatGameChanges(applySnapshot(game, event.previous), game, timezone);
             const request = canAnswer(assignment) && 'Please accept or decline.';
@@ -42,7 +40,7 @@ function describeAssignmentEvent(state: NotificationState, event: AssignmentEven
         case 'game_canceled': {
             const feeCents = assignment.cancellation_fee_cents;
             const fee = feeCents > 0 && `You’ll be paid a cancellation fee of ${formatMoney(feeCents, currency)}.`;
-            return { title: 'Game canceled', body: joinSentences(slot, fee) };
+            return { title: 'Game canceled', body: joinSentences(formatSlot(applySnapshot(game, event.previous)), fee) };
         }
         case 'assignment_declined': {
             const reason = assignment.decline_reason && `Reason: “${assignment.decline_reason}”`;
@@ -62,20 +60,21 @@ function describeAssignmentEvent(state: NotificationState, event: AssignmentEven
     }
 }
 
+function getAssignmentTarget({ type }: AssignmentEvent, { id, org_id, game_id, is_current }: Assignment): PushTarget {
+    if (type === 'assignment_declined') return { screen: 'game', org_id, id: game_id };
+    // The app has no screen for a row that has been replaced.
+    return is_current ? { screen: 'assignment', org_id, id } : { screen: 'schedule', org_id };
+}
+
 function createAssignmentNotice(state: NotificationState, event: AssignmentEvent): Notice | undefined {
     const assignment = state.assignmentById.get(event.assignment_id);
     const game = assignment && state.gameById.get(assignment.game_id);
     if (!assignment || !game || !isAssignmentEventCurrent(state, event, assignment)) return undefined;
 
-    const orgId = state.organization.id;
-    const targetByType: Partial<Record<Notice['type'], Notice['target']>> = {
-        unassigned: { screen: 'schedule', org_id: orgId },
-        assignment_declined: { screen: 'game', org_id: orgId, id: game.id },
-    };
     return {
         ...describeAssignmentEvent(state, event, assignment, game),
         type: event.type,
-        target: targetByType[event.type] ?? { screen: 'assignment', org_id: orgId, id: assignment.id },
+        target: getAssignmentTarget(event, assignment),
         sortTime: game.starts_at,
         earnedCents: assignment.earned_cents,
     };

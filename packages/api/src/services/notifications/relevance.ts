@@ -30,7 +30,8 @@ export function isAssignmentEventCurrent(state: NotificationState, event: Assign
         case 'game_changed':
             return isHeld(assignment);
         case 'game_canceled':
-            return assignment.game_status === 'canceled';
+            // A rescheduled game sends nothing to an official who is left off its new crew, so they still need this event.
+            return !isRecipientOnCrew(state, assignment.game_id);
         case 'assignment_declined':
             return assignment.status === 'declined' && assignment.game_status !== 'canceled' && isRecipientAssigner(state);
         case 'confirmation_requested':
