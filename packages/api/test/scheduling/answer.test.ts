@@ -206,6 +206,14 @@ describe('POST /assignments/:id/decline', () => {
         expect(await server.getQueuedEventTypes(league.otherOfficial.id)).toEqual(['assignment_declined']);
     });
 
+    it('returns the current state when repeated after the slot was reassigned', async () => {
+        const game = await createGame(server, league);
+        await postDecline(league.official, game.assignments[0]).expect(200);
+        await putFirstSlot(league, game, { user_id: league.otherOfficial.id }).expect(200);
+        const { body } = await postDecline(league.official, game.assignments[0]).expect(200);
+        expect(body).toMatchObject({ status: 'removed', status_before_removal: 'declined' });
+    });
+
     it('declines an accepted slot 24 hours and 1 millisecond before the start', async () => {
         const game = await createAcceptedGame(server, league);
         server.clock.advanceBy(48 * HOUR_MS - 1);

@@ -182,7 +182,7 @@ export function declineAssignment(
     reason?: string | null
 ): Promise<Assignment> {
     return answerAssignment(context, { userId, assignmentId }, async (write, assignment) => {
-        if (assignment.status === 'declined') return;
+        if (assignment.status === 'declined' || assignment.status_before_removal === 'declined') return;
         requireDeclinable(assignment, write.now);
 
         await write.lockUsers([userId]);
