@@ -58,6 +58,18 @@ describe('CSV files', () => {
         expect(rows[0].game.venue_name).toBe('Park, North, Gate 2');
     });
 
+    it('reads a row that follows 1,000,000 rows of only separators', async () => {
+        const { rows } = await previewSchedule(league, `Date,Time,Venue\r\n${',\r\n'.repeat(1_000_000)}2027-04-17,14:00,Park`);
+
+        expect(rows).toMatchObject([{ row_number: 1_000_002, outcome: 'created' }]);
+    });
+
+    it('keeps a line of only separators inside a quoted value', async () => {
+        await importSchedule(league, 'Date,Time,Notes\n2027-04-17,14:00,"first\n,,\nlast"');
+
+        expect(await listStoredGames(server, league)).toMatchObject([{ notes: 'first\n,,\nlast' }]);
+    });
+
     it('numbers rows as a spreadsheet does', async () => {
         const { rows } = await previewSchedule(
             league,

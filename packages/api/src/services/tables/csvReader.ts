@@ -11,6 +11,7 @@ const CHUNK_BYTES = 8 * 1024;
 // csv-parse is slow on a row whose length differs from the first row's, so those count even when they have no values.
 const MAX_UNEVEN_ROW_COUNT = 2 * MAX_ROW_COUNT;
 const DELIMITER_SAMPLE_LENGTH = 16 * 1024;
+const QUOTED_VALUE_OR_SEPARATOR_LINE = /("[^"]*")|^[,;\t ]+$/gm;
 
 const PARSER_OPTIONS: Options = {
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -40,6 +41,11 @@ function chooseDelimiter(text: string, countHeaders: HeaderCounter): string {
     return candidates[0]?.delimiter ?? ',';
 }
 
+/** Spreadsheets pad a file with up to a million lines of separators. csv-parse skips an empty line without building a record. */
+function clearSeparatorLines(text: string): string {
+    return text.replace(QUOTED_VALUE_OR_SEPARATOR_LINE, '$1');
+}
+
 async function* generateChunks(text: string): AsyncGenerator<Buffer> {
     const bytes = Buffer.from(text);
     for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
@@ -61,7 +67,7 @@ async function collectRows(records: AsyncIterable<{ record: string[]; info: Info
 }
 
 export async function readCsvSheet(file: Buffer, countHeaders: HeaderCounter): Promise<Sheet> {
-    const text = decodeText(file);
+    const text = clearSeparatorLines(decodeText(file));
     const parser = parse({ ...PARSER_OPTIONS, delimiter: chooseDelimiter(text, countHeaders) });
     try {
         return { name: null, rows: await collectRows(Readable.from(generateChunks(text)).pipe(parser)) };
