@@ -42,6 +42,7 @@ export const assignmentSchema = z
         rate_cents_snapshot: z.int().nullable(),
         rate_cents: z.int().meta({ description: 'The snapshot, or else the rate that accepting would fix' }),
         cancellation_fee_cents: z.int(),
+        canceled_starts_at: instantSchema.nullable().meta({ description: 'The game’s start when it was canceled' }),
         paid_stub_id: z.guid().nullable(),
         pay_status: payStatusSchema,
         can_answer: z.boolean().meta({ description: 'Pending, and still open to Accept and Decline' }),

@@ -14,6 +14,7 @@ import {
     swapOfficials,
     TRAVEL_LINE,
 } from '../support/payFactories.js';
+import { putGame, reloadGame } from '../support/scheduleFactories.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -65,6 +66,13 @@ describe('GET /stubs/preview', () => {
         expect(preview.lines).toMatchObject([
             { kind: 'fee', label: 'Cancellation fee: U16 Boys', amount_cents: 2250, assignment_id: game.assignments[0].id },
         ]);
+    });
+
+    it('dates a cancellation fee by the canceled start after the game is rescheduled', async () => {
+        const league = await createLeague(server);
+        const canceled = await reloadGame(league, await createCanceledGame(server, league));
+        await putGame(league, canceled, { starts_at: '2027-04-17T16:00:00Z' }).expect(200);
+        expect((await getPreview(league)).lines).toMatchObject([{ kind: 'fee', game_date: '2027-03-17' }]);
     });
 
     it('omits what an issued stub has paid', async () => {

@@ -16,6 +16,7 @@ import {
     getSync,
     postDecline,
     putFirstSlot,
+    putGame,
     reloadGame,
 } from '../support/scheduleFactories.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -106,6 +107,13 @@ describe('assignments in GET /sync', () => {
         const canceled = await reloadGame(league, await createCanceledGame(server, league));
         await putFirstSlot(league, canceled, { user_id: league.otherOfficial.id }).expect(200);
         expect((await getSync(league.official)).assignments).toMatchObject([{ is_current: false, cancellation_fee_cents: 2250 }]);
+    });
+
+    it('give a cancellation fee the canceled start after a reschedule', async () => {
+        const canceled = await reloadGame(league, await createCanceledGame(server, league));
+        await putGame(league, canceled, { starts_at: '2027-04-17T16:00:00Z' }).expect(200);
+        const { assignments } = await getSync(league.official);
+        expect(assignments.filter((row) => !row.is_current)).toMatchObject([{ canceled_starts_at: canceled.starts_at }]);
     });
 
     it('show a crew partner’s status without reason, rate or address', async () => {

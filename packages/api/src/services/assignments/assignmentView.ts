@@ -1,10 +1,11 @@
-import { type Expression, type ExpressionBuilder, type Selectable, sql, type SqlBool } from 'kysely';
+import { type Expression, type ExpressionBuilder, type Selectable, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../config/database.js';
 import { asPrepared } from '../../db/preparedStatements.js';
 import type { Assignments, DB } from '../../db/schema.generated.js';
 import type { Assignment, PayStatus } from '../../schemas/assignment.schema.js';
-import { addMilliseconds, HOUR_MS } from '../../utils/time.js';
+import { HOUR_MS } from '../../utils/time.js';
 import { nameForAssigner } from '../games/officials.js';
+import { isAnswerable } from './assignmentConditions.js';
 import { slotRateCents } from './slotRate.js';
 
 export const DECLINE_NOTICE_MS = 24 * HOUR_MS;
@@ -25,10 +26,9 @@ const ROW_COLUMNS = [
     'assignments.worked',
     'assignments.rate_cents_snapshot',
     'assignments.cancellation_fee_cents',
-    'assignments.earned_cents',
+    'assignments.canceled_starts_at',
     'assignments.paid_stub_id',
     'assignments.starts_at',
-    'assignments.game_status',
 ] as const;
 
 type AssignmentRow = Selectable<Assignments>;
@@ -40,24 +40,28 @@ export interface AssignmentView extends Assignment {
     venue_name: string;
 }
 
-function getPayStatus(row: Pick<AssignmentRow, 'paid_stub_id' | 'earned_cents' | 'cancellation_fee_cents'>): PayStatus {
-    if (row.paid_stub_id) return 'paid';
-    if (row.earned_cents > 0) return 'expected';
-    return row.cancellation_fee_cents > 0 ? 'fee_expected' : 'none';
-}
+const payStatus = sql<PayStatus>`CASE
+    WHEN assignments.paid_stub_id IS NOT NULL THEN 'paid'
+    WHEN assignments.earned_cents > 0 THEN 'expected'
+    WHEN assignments.cancellation_fee_cents > 0 THEN 'fee_expected'
+    ELSE 'none'
+END`;
+
+const declineDeadline = sql<Date | null>`CASE
+    WHEN assignments.status = 'accepted' THEN assignments.starts_at - ${sql.lit(DECLINE_NOTICE_MS)} * interval '1 millisecond'
+END`;
 
 /** On a completed game, only those who were ticked as having worked can still answer. */
 export function canAnswer(row: Pick<AssignmentRow, 'status' | 'game_status' | 'worked'>): boolean {
     return row.status === 'pending' && (row.game_status === 'scheduled' || row.worked);
 }
 
-function getDeclineDeadline(row: Pick<AssignmentRow, 'status' | 'starts_at'>): Date | null {
-    return row.status === 'accepted' ? addMilliseconds(row.starts_at, -DECLINE_NOTICE_MS) : null;
-}
-
-/** Loads rows in slot order with their private fields, which only their official and the assigners may see. */
-export async function loadAssignmentsWhere(db: Database, condition: AssignmentCondition): Promise<AssignmentView[]> {
-    const rows = await db
+/** Selects rows with their private fields, which only their official and the assigners may see. */
+export function selectAssignmentsWhere(
+    db: Database,
+    condition: AssignmentCondition
+): SelectQueryBuilder<DB, 'assignments', AssignmentView> {
+    return db
         .selectFrom('assignments')
         .where(condition)
         .innerJoin('games', 'games.id', 'assignments.game_id')
@@ -67,19 +71,19 @@ export async function loadAssignmentsWhere(db: Database, condition: AssignmentCo
         .select([
             'games.venue_name',
             'officiating_roles.name as role_name',
-            nameForAssigner.as('display_name'),
+            sql<string | null>`CASE WHEN assignments.user_id IS NOT NULL THEN ${nameForAssigner} END`.as('display_name'),
             sql<number>`coalesce(assignments.rate_cents_snapshot, ${slotRateCents})`.as('rate_cents'),
-        ])
+            payStatus.as('pay_status'),
+            isAnswerable.as('can_answer'),
+            declineDeadline.as('decline_deadline'),
+        ]);
+}
+
+/** Loads the rows of selectAssignmentsWhere in slot order. */
+export function loadAssignmentsWhere(db: Database, condition: AssignmentCondition): Promise<AssignmentView[]> {
+    return selectAssignmentsWhere(db, condition)
         .orderBy('assignments.slot_index')
         .orderBy('assignments.id')
         .modifyEnd(asPrepared)
         .execute();
-    return rows.map((row) =>
-        Object.assign(row, {
-            display_name: row.user_id ? row.display_name : null,
-            pay_status: getPayStatus(row),
-            can_answer: canAnswer(row),
-            decline_deadline: getDeclineDeadline(row),
-        })
-    );
 }

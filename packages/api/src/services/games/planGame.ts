@@ -101,9 +101,13 @@ export function planGameUpdate(stored: StoredGame, update: GameUpdate, now: Date
     return { previous: stored, game, retiredRows: crew.retiredRows, events: [...createCrewEvents(stored, crew), ...changeEvents] };
 }
 
-function cancelRow(row: SlotRow, feePercent: number): SlotRow {
+function cancelRow(row: SlotRow, startsAt: Date, feePercent: number): SlotRow {
     const feeBaseCents = row.status === 'accepted' ? (row.rate_cents_snapshot ?? 0) : 0;
-    return { ...removeRow(row, 'game_canceled'), cancellation_fee_cents: Math.round((feeBaseCents * feePercent) / 100) };
+    return {
+        ...removeRow(row, 'game_canceled'),
+        cancellation_fee_cents: Math.round((feeBaseCents * feePercent) / 100),
+        canceled_starts_at: startsAt,
+    };
 }
 
 export function planNoChange(stored: StoredGame): GamePlan {
@@ -112,9 +116,10 @@ export function planNoChange(stored: StoredGame): GamePlan {
 
 export function planCancellation(stored: StoredGame, feePercent = 0): GamePlan {
     if (stored.status === 'canceled') return planNoChange(stored);
+    const assignments = stored.assignments.map((row) => cancelRow(row, stored.starts_at, feePercent));
     return {
         previous: stored,
-        game: { ...stored, status: 'canceled', assignments: stored.assignments.map((row) => cancelRow(row, feePercent)) },
+        game: { ...stored, status: 'canceled', assignments },
         retiredRows: [],
         events: stored.assignments.filter(isHeld).flatMap((row) => createChangeEvents(row, 'game_canceled', stored)),
     };

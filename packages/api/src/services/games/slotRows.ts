@@ -37,6 +37,7 @@ export function createUnfilledRow(slot: Pick<SlotRow, 'game_id' | 'slot_index' |
         worked: false,
         rate_cents_snapshot: null,
         cancellation_fee_cents: 0,
+        canceled_starts_at: null,
         paid_stub_id: null,
     };
 }

@@ -22,6 +22,7 @@ export const SLOT_COLUMNS = [
     'worked',
     'rate_cents_snapshot',
     'cancellation_fee_cents',
+    'canceled_starts_at',
     'paid_stub_id',
 ] as const;
 

@@ -5,6 +5,7 @@ import type { LineContent } from '../../schemas/stub.schema.js';
 import { indexBy } from '../../utils/collections.js';
 import { getDateRange, getLocalDate, memoizeByInstant } from '../../utils/time.js';
 import type { Organization } from '../access.service.js';
+import { isAwaitingStub } from '../assignments/assignmentConditions.js';
 
 /** What one assignment has earned: its base rate or its cancellation fee, never both. */
 export interface Earning {
@@ -18,6 +19,8 @@ export interface Earning {
     role_name: string;
 }
 
+const earningStart = sql<Date>`coalesce(assignments.canceled_starts_at, assignments.starts_at)`;
+
 /**
  * Selects the rows of `assignments` that await a stub, for games through `periodEnd`. A cancellation fee belongs on the
  * official's next stub whatever the game's date, which often lies in the future.
@@ -25,8 +28,7 @@ export interface Earning {
 export function isUnpaid({ id, timezone }: Organization, periodEnd: string): Expression<SqlBool> {
     const { end } = getDateRange(periodEnd, periodEnd, timezone);
     return sql<SqlBool>`(
-        assignments.org_id = ${id} AND assignments.paid_stub_id IS NULL
-        AND (assignments.earned_cents > 0 OR assignments.cancellation_fee_cents > 0)
+        assignments.org_id = ${id} AND ${isAwaitingStub}
         AND (assignments.starts_at < ${end} OR assignments.cancellation_fee_cents > 0)
     )`;
 }
@@ -37,12 +39,12 @@ async function findEarnings(db: Database, organization: Organization, condition:
         .innerJoin('games', 'games.id', 'assignments.game_id')
         .innerJoin('officiating_roles', 'officiating_roles.id', 'assignments.officiating_role_id')
         .select(['assignments.id as assignment_id', 'user_id', 'earned_cents', 'cancellation_fee_cents', 'paid_stub_id'])
-        .select(['games.league_event', 'games.starts_at', 'officiating_roles.name as role_name'])
+        .select(['games.league_event', earningStart.as('starts_at'), 'officiating_roles.name as role_name'])
         .where('assignments.org_id', '=', organization.id)
         .where('user_id', 'is not', null)
         .where(condition)
         .$narrowType<{ user_id: string }>()
-        .orderBy('games.starts_at')
+        .orderBy(earningStart)
         .orderBy('assignments.id')
         .execute();
     const getGameDate = memoizeByInstant((instant) => getLocalDate(instant, organization.timezone));

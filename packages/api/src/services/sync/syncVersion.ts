@@ -1,13 +1,11 @@
 import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
-import type { Database } from '../../config/database.js';
 import type { AppContext } from '../../context.js';
-import { asPrepared } from '../../db/preparedStatements.js';
-import { type User, userSchema } from '../../schemas/user.schema.js';
+import { userSchema } from '../../schemas/user.schema.js';
 import { authenticateAndSelect, type Session } from '../session.service.js';
 
 // Increment when the payload's shape or rules change, so that every cached copy is replaced.
-const PAYLOAD_VERSION = 1;
+const PAYLOAD_VERSION = 2;
 const USER_COLUMNS = userSchema.keyof().options;
 
 // Everything on which the payload depends, for a query that includes `users`. Every change to a membership, or to
@@ -19,7 +17,7 @@ const VERSION_SQL = `ROW(${USER_COLUMNS.map((column) => `users.${column}`).join(
     ORDER BY memberships.id
 ))::text`;
 
-const userVersion = sql.raw<string>(VERSION_SQL);
+export const userVersion = sql.raw<string>(VERSION_SQL);
 const sessionVersion = sql.raw<string>(`(SELECT ${VERSION_SQL} FROM users WHERE users.id = sessions.user_id)`);
 
 export interface SyncCaller extends Session {
@@ -28,7 +26,7 @@ export interface SyncCaller extends Session {
 }
 
 /** The tag is weak because the same payload is sent in several encodings. */
-function createEtag(version: string): string {
+export function createEtag(version: string): string {
     return `W/"${createHash('sha256').update(`${PAYLOAD_VERSION} ${version}`).digest('base64url')}"`;
 }
 
@@ -36,15 +34,4 @@ function createEtag(version: string): string {
 export async function authenticateSyncCaller(context: AppContext, token: string): Promise<SyncCaller> {
     const { session, value } = await authenticateAndSelect(context, token, sessionVersion);
     return { ...session, etag: createEtag(value) };
-}
-
-export async function loadUserWithEtag(db: Database, userId: string): Promise<{ user: User; etag: string }> {
-    const { version, ...user } = await db
-        .selectFrom('users')
-        .select(USER_COLUMNS)
-        .select(userVersion.as('version'))
-        .where('id', '=', userId)
-        .modifyEnd(asPrepared)
-        .executeTakeFirstOrThrow();
-    return { user, etag: createEtag(version) };
 }

@@ -14,7 +14,7 @@ const UNPAID_SECTIONS: { kind: UnpaidGame['kind']; section: string }[] = [
 
 function createUnpaidItem(unpaid: UnpaidGame, section: string, namesOrganization: boolean): AmountItem {
     const { kind, amountCents, assignment, game, organization } = unpaid;
-    const date = formatShortDate(getLocalDate(game.starts_at, organization.timezone));
+    const date = formatShortDate(getLocalDate(assignment.canceled_starts_at ?? game.starts_at, organization.timezone));
     return {
         id: assignment.id,
         section,

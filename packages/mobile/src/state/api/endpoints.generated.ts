@@ -1113,6 +1113,8 @@ export type OwnAssignment = {
     /** The snapshot, or else the rate that accepting would fix */
     rate_cents: number;
     cancellation_fee_cents: number;
+    /** The game’s start when it was canceled */
+    canceled_starts_at: string | null;
     paid_stub_id: string | null;
     pay_status: PayStatus;
     /** Pending, and still open to Accept and Decline */
@@ -1635,6 +1637,8 @@ export type Assignment = {
     /** The snapshot, or else the rate that accepting would fix */
     rate_cents: number;
     cancellation_fee_cents: number;
+    /** The game’s start when it was canceled */
+    canceled_starts_at: string | null;
     paid_stub_id: string | null;
     pay_status: PayStatus;
     /** Pending, and still open to Accept and Decline */
