@@ -64,6 +64,7 @@ describe('importing an export', () => {
         ['a field and no venue', [{ venue_name: '', venue_address: '', playing_field_name: 'North' }]],
         ['identical games with no number', [{}, {}, { duration_min: 60 }]],
         ['games that share a number', [{ game_number: '7' }, { game_number: '7', starts_at: '2027-04-17T16:00:00Z' }]],
+        ['teams named Bye and Practice', [{ home_team: 'Otters', away_team: 'Bye' }, { home_team: 'Practice' }]],
         ['a start with seconds', [{ starts_at: '2027-04-17T16:00:45.500Z' }]],
         ['an early morning start', [{ starts_at: '2027-04-17T13:00:00Z' }]],
         ['both occurrences of the repeated hour', [{ starts_at: '2027-11-07T08:30:00Z' }, { starts_at: '2027-11-07T09:30:00Z' }]],

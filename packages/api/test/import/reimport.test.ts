@@ -56,6 +56,14 @@ describe('matching', () => {
         expect(counts).toEqual(buildCounts({ created: 1 }));
     });
 
+    it('skips a bye that has the number of a stored game', async () => {
+        await importSchedule(league, buildSchedule({}));
+
+        const { rows } = await importSchedule(league, buildSchedule({ away: 'BYE' }));
+
+        expect(rows).toEqual([{ row_number: 2, outcome: 'skipped', reason: 'A bye, not a game' }]);
+    });
+
     it('does not match by teams when two games are left', async () => {
         const firstFile = buildSchedule({ number: '' }, { number: '', date: '5/15/2027' });
 

@@ -69,6 +69,7 @@ function getDistance(row: RowEntry, game: GameEntry): number {
 }
 
 function canMatch(row: RowEntry, game: GameEntry): boolean {
+    if (row.source.skipReason && joinKeys(row, TEAM_FIELDS) !== joinKeys(game, TEAM_FIELDS)) return false;
     const [rowNumberKey, gameNumberKey] = [row.keys.game_number, game.keys.game_number];
     const hasOtherNumber = rowNumberKey && gameNumberKey && rowNumberKey !== gameNumberKey;
     return !hasOtherNumber && getDistance(row, game) <= MATCH_WINDOW_MS;

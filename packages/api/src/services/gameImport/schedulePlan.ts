@@ -33,6 +33,7 @@ export async function planSchedule(
 
     function planRow(row: ScheduleRow): Omit<RowPlan, 'row_number'> {
         const game = gameByRow.get(row);
+        if (!game && row.skipReason) return { outcome: 'skipped', reason: row.skipReason };
         if (row.kind === 'canceled') return planCanceledRow(row, game);
         if (game) return planUpdate(row, game, defaults, scope.now);
         const rejection = repeatedRows.findRejection(row);

@@ -65,7 +65,7 @@ export async function readSchedule(file: Buffer, options: GameImportOptions, org
             year: conventions.year,
             clock_format: conventions.clockFormat,
             timezone: defaultZone,
-            ...describeStarts(rows.filter((row) => row.kind === 'game')),
+            ...describeStarts(rows.filter((row) => row.kind === 'game').filter((row) => !row.skipReason)),
         },
     };
 }

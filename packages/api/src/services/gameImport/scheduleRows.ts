@@ -19,6 +19,8 @@ const TOTALS_KEYWORD = /^(grand)?totals?(\d|$)/;
 interface RowBase {
     rowNumber: number;
     texts: GameTexts;
+    /** Set if a team is named like a bye or a practice. The row is then skipped, unless a stored game has the same teams. */
+    skipReason?: string;
 }
 
 export interface GameRow extends RowBase {
@@ -46,11 +48,15 @@ export interface RowReader {
     defaultZone: string;
 }
 
+function findNonGameReason(row: TableRow, columnIndexes: (number | null | undefined)[]): string | undefined {
+    const keywords = columnIndexes.map((index) => normalizeKeyword(getCell(row, index)));
+    if (keywords.includes('bye')) return 'A bye, not a game';
+    return keywords.some((keyword) => PRACTICE_KEYWORD.test(keyword)) ? 'A practice, not a game' : undefined;
+}
+
 function findSkipReason({ row, date }: WrittenTimes, { columns, header }: RowReader): string | undefined {
-    const kinds = [columns.status, columns.event_type].map((index) => normalizeKeyword(getCell(row, index)));
-    const teams = [columns.home_team, columns.away_team].map((index) => normalizeKeyword(getCell(row, index)));
-    if ([...kinds, ...teams].includes('bye')) return 'A bye, not a game';
-    if ([...kinds, ...teams].some((keyword) => PRACTICE_KEYWORD.test(keyword))) return 'A practice, not a game';
+    const nonGameReason = findNonGameReason(row, [columns.status, columns.event_type]);
+    if (nonGameReason) return nonGameReason;
     if (/^totals:/i.test(row.cells.find(Boolean) ?? '')) return 'A row of totals';
     if (date) return undefined;
     if (row.cells.some((cell) => TOTALS_KEYWORD.test(normalizeKeyword(cell)))) return 'A row of totals';
@@ -108,10 +114,13 @@ export function readScheduleRow(times: WrittenTimes, reader: RowReader): Schedul
     const rowNumber = times.row.rowNumber;
     const skipReason = findSkipReason(times, reader);
     if (skipReason) return { row_number: rowNumber, outcome: 'skipped', reason: skipReason };
+
+    const teamReason = findNonGameReason(times.row, [reader.columns.home_team, reader.columns.away_team]);
     try {
-        return parseRow(times, reader);
+        const row = parseRow(times, reader);
+        return teamReason ? { ...row, skipReason: teamReason } : row;
     } catch (error) {
-        if (error instanceof InvalidRowError) return { row_number: rowNumber, outcome: 'invalid', reason: error.message };
-        throw error;
+        if (!(error instanceof InvalidRowError)) throw error;
+        return { row_number: rowNumber, outcome: teamReason ? 'skipped' : 'invalid', reason: teamReason ?? error.message };
     }
 }
