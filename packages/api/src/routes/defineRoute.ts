@@ -103,7 +103,7 @@ export function defineRoute<Identity, Caller, Params, Query, Body, Result = void
 
             response.status(defaultStatus);
             const result = await handle({ context, caller, ...input, request, response });
-            if (!response.writableEnded) sendResult(output, response, result);
+            if (!response.headersSent) sendResult(output, response, result);
         },
     };
 }

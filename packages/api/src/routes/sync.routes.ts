@@ -1,6 +1,6 @@
 import { syncAccess } from '../middleware/access.js';
 import { syncSchema } from '../schemas/sync.schema.js';
-import { getSync } from '../services/sync/sync.service.js';
+import { loadSnapshot } from '../services/sync/sync.service.js';
 import { defineRoute } from './defineRoute.js';
 
 export const syncRoutes = [
@@ -13,10 +13,13 @@ export const syncRoutes = [
         response: syncSchema,
         statuses: [200, 304],
         handle: async ({ context, caller, request, response }) => {
-            const { etag, payload } = await getSync(context, caller, request.get('if-none-match'));
-            response.set('ETag', etag);
-            if (!payload) response.status(304).end();
-            return payload;
+            if (request.get('if-none-match') === caller.etag) {
+                response.set('ETag', caller.etag).status(304).end();
+            } else {
+                const { etag, json } = await loadSnapshot(context, caller.userId);
+                response.set('ETag', etag).type('json').send(json);
+            }
+            return undefined;
         },
     }),
 ];

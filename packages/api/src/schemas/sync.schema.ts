@@ -7,24 +7,24 @@ import { organizationSchema } from './organization.schema.js';
 import { payLineSchema, payStubSchema } from './stub.schema.js';
 import { userSchema } from './user.schema.js';
 
-const syncOrganizationSchema = z
+export const syncOrganizationSchema = z
     .object({
         ...organizationSchema.shape,
         assigner_emails: z.array(z.string()).meta({ description: 'Empty while the user is only invited' }),
     })
     .meta({ id: 'SyncOrganization' });
 
-const syncRoleSchema = z
+export const syncRoleSchema = z
     .object({
         ...officiatingRoleSchema.shape,
         base_rate_cents: z.int().nullable().meta({ description: 'Null unless the user is an assigner of the organization' }),
     })
     .meta({ id: 'SyncRole' });
 
-const ownAssignmentSchema = z.object({ is_own: z.literal(true), ...assignmentSchema.shape }).meta({ id: 'OwnAssignment' });
+export const ownAssignmentSchema = z.object({ is_own: z.literal(true), ...assignmentSchema.shape }).meta({ id: 'OwnAssignment' });
 
 // Unnamed, because a union of named schemas gets an OpenAPI discriminator, which cannot be a boolean.
-const crewAssignmentSchema = z.object({ is_own: z.literal(false), ...crewShape });
+export const crewAssignmentSchema = z.object({ is_own: z.literal(false), ...crewShape });
 
 export const syncSchema = z
     .object({
@@ -41,4 +41,3 @@ export const syncSchema = z
     .meta({ id: 'Sync' });
 
 export type Sync = z.infer<typeof syncSchema>;
-export type CrewAssignment = z.infer<typeof crewAssignmentSchema>;

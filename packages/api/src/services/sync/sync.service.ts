@@ -1,77 +1,37 @@
 import { sql } from 'kysely';
-import type { Database } from '../../config/database.js';
 import type { AppContext } from '../../context.js';
-import { anyOf } from '../../db/operators.js';
-import type { MemberRole } from '../../db/schema.generated.js';
-import type { Membership } from '../../schemas/membership.schema.js';
-import type { Sync } from '../../schemas/sync.schema.js';
-import { selectOwnMemberships } from '../members/membershipQueries.js';
-import { loadSchedule } from './syncSchedule.js';
-import { loadStubs } from './syncStubs.js';
-import { loadUserWithEtag, type SyncCaller } from './syncVersion.js';
+import { createJsonRowsSelector } from '../../db/jsonRows.js';
+import { asPrepared } from '../../db/preparedStatements.js';
+import { userSchema } from '../../schemas/user.schema.js';
+import { defineOwnMemberships, membershipFields } from './syncMemberships.js';
+import { defineOwnRows, scheduleFields } from './syncSchedule.js';
+import { defineOwnStubs, loadStubCutoffs, stubFields } from './syncStubs.js';
+import { createEtag, userVersion } from './syncVersion.js';
 
-export interface SyncResult {
+const toUsersJson = createJsonRowsSelector(userSchema, ['id']);
+
+export interface Snapshot {
     etag: string;
-    /** Undefined if the caller's copy is current. */
-    payload?: Sync;
+    /** The JSON text of a value of syncSchema. */
+    json: string;
 }
 
-function getActiveOrgIds(memberships: Membership[], role?: MemberRole): string[] {
-    return memberships.filter((row) => row.status === 'active' && (!role || row.role === role)).map((row) => row.org_id);
-}
-
-function loadOrganizations(db: Database, memberships: Membership[]): Promise<Sync['organizations']> {
-    const assignerEmails = sql<string[]>`ARRAY(
-        SELECT invited_email FROM memberships
-        WHERE org_id = organizations.id AND role = 'assigner' AND status = 'active'
-            AND organizations.id = ${anyOf(getActiveOrgIds(memberships))}
-        ORDER BY created_at, id
-    )`;
-    return db
-        .selectFrom('organizations')
-        .selectAll()
-        .select(assignerEmails.as('assigner_emails'))
-        .where('id', '=', anyOf(memberships.map((membership) => membership.org_id)))
-        .orderBy('name')
-        .orderBy('id')
-        .execute();
-}
-
-/** Officials get no base rates, from which they could read what their crew partners earn. */
-async function loadRoles(db: Database, memberships: Membership[]): Promise<Sync['officiating_roles']> {
-    const roles = await db
-        .selectFrom('officiating_roles')
-        .selectAll()
-        .where('org_id', '=', anyOf(getActiveOrgIds(memberships)))
-        .orderBy('sort_index')
-        .execute();
-    const assignerOrgIds = getActiveOrgIds(memberships, 'assigner');
-    return roles.map((role) => (assignerOrgIds.includes(role.org_id) ? role : { ...role, base_rate_cents: null }));
-}
-
-async function loadSnapshot(db: Database, userId: string, now: Date): Promise<SyncResult> {
-    const { user, etag } = await loadUserWithEtag(db, userId);
-    const memberships = await selectOwnMemberships(db, userId)
-        .where('memberships.status', 'in', ['active', 'invited'])
-        .orderBy('memberships.created_at')
-        .orderBy('memberships.id')
-        .execute();
-    const organizations = await loadOrganizations(db, memberships);
-    const roles = await loadRoles(db, memberships);
-
-    const officialOrgIds = getActiveOrgIds(memberships, 'official');
-    const officialOrganizations = organizations.filter((organization) => officialOrgIds.includes(organization.id));
-    const schedule = await loadSchedule(db, userId, officialOrgIds, now);
-    const pay = await loadStubs(db, userId, officialOrganizations, now);
-    return { etag, payload: { user, organizations, memberships, officiating_roles: roles, ...schedule, ...pay } };
-}
-
-/** Returns the user's own data as one consistent snapshot, unless `cachedEtag` is still current. */
-export async function getSync({ db, clock }: AppContext, caller: SyncCaller, cachedEtag?: string): Promise<SyncResult> {
-    if (caller.etag === cachedEtag) return { etag: cachedEtag };
-    return db
-        .transaction()
-        .setIsolationLevel('repeatable read')
-        .setAccessMode('read only')
-        .execute((snapshot) => loadSnapshot(snapshot, caller.userId, clock.now()));
+/**
+ * Reads the user's own data in one statement, and so from one snapshot. PostgreSQL writes the JSON: parsing its rows
+ * and serializing them again would block the event loop several times as long.
+ */
+export async function loadSnapshot({ db, clock }: AppContext, userId: string): Promise<Snapshot> {
+    const now = clock.now();
+    const stubCutoffs = await loadStubCutoffs(db, userId, now);
+    const { rows } = await sql<{ version: string; json: string }>`
+        WITH own_user AS (SELECT *, ${userVersion} AS version FROM users WHERE id = ${userId}),
+            ${defineOwnMemberships(db, userId)}, ${defineOwnRows(db, userId, now)}, ${defineOwnStubs(userId, stubCutoffs)}
+        SELECT own_user.version, row_to_json(payload)::text AS json
+        FROM own_user, (
+            SELECT (${toUsersJson(sql`own_user`)})[1] AS "user", ${membershipFields}, ${scheduleFields}, ${stubFields}
+        ) AS payload
+        ${asPrepared}`.execute(db);
+    const [row] = rows;
+    if (!row) throw new Error(`loadSnapshot: userId ${userId} has no row in users`);
+    return { etag: createEtag(row.version), json: row.json };
 }

@@ -1,68 +1,51 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../config/database.js';
-import { anyOf } from '../../db/operators.js';
-import { asPrepared } from '../../db/preparedStatements.js';
+import { createJsonRowsSelector } from '../../db/jsonRows.js';
 import { gameSchema } from '../../schemas/game.schema.js';
-import type { CrewAssignment, Sync } from '../../schemas/sync.schema.js';
+import { crewAssignmentSchema, ownAssignmentSchema } from '../../schemas/sync.schema.js';
 import { toZonedTime } from '../../utils/time.js';
 import { isAnswerable, isAwaitingStub } from '../assignments/assignmentConditions.js';
-import { type AssignmentView, loadAssignmentsWhere } from '../assignments/assignmentView.js';
+import { selectAssignmentsWhere } from '../assignments/assignmentView.js';
+import { anyOfficialOrgId } from './syncMemberships.js';
 
 const HISTORY_MONTH_COUNT = 12;
-const GAME_COLUMNS = gameSchema.keyof().options;
+
+const toGamesJson = createJsonRowsSelector(gameSchema, ['starts_at', 'id']);
+const toOwnRowsJson = createJsonRowsSelector(ownAssignmentSchema, ['slot_index', 'id']);
+const toCrewRowsJson = createJsonRowsSelector(crewAssignmentSchema, ['game_id', 'slot_index']);
 
 // A canceled game stays on the schedule of those who were pending or accepted on it.
 const isOnSchedule = sql<boolean>`(assignments.is_current AND assignments.status_before_removal IS DISTINCT FROM 'declined')`;
 
-const nameForCrew = sql<string | null>`CASE WHEN users.id IS NOT NULL THEN coalesce(users.display_name, 'Official') END`;
+const games = sql`(SELECT * FROM games WHERE id = any(ARRAY(SELECT game_id FROM own_rows)))`;
 
-function loadOwnRows(db: Database, userId: string, orgIds: string[], now: Date): Promise<AssignmentView[]> {
+const ownRows = sql`(SELECT *, true AS is_own FROM own_rows)`;
+
+// Of these columns, crewAssignmentSchema names those that crew partners may see.
+const crewRows = sql`(
+    SELECT assignments.*, false AS is_own, officiating_roles.name AS role_name,
+        CASE WHEN users.id IS NOT NULL THEN coalesce(users.display_name, 'Official') END AS display_name
+    FROM assignments
+    JOIN officiating_roles ON officiating_roles.id = assignments.officiating_role_id
+    LEFT JOIN users ON users.id = assignments.user_id
+    WHERE assignments.game_id = any(ARRAY(SELECT game_id FROM own_rows WHERE is_current))
+        AND assignments.is_current AND assignments.id NOT IN (SELECT id FROM own_rows)
+)`;
+
+/** Defines own_rows: the user's future assignments, those of the last 12 months, and any that is unpaid or unanswered. */
+export function defineOwnRows(db: Database, userId: string, now: Date): RawBuilder<unknown> {
     const historyStart = toZonedTime(now, 'utc').minus({ months: HISTORY_MONTH_COUNT }).toJSDate();
-    return loadAssignmentsWhere(db, (eb) =>
+    const rows = selectAssignmentsWhere(db, (eb) =>
         eb.and([
             eb('assignments.user_id', '=', userId),
-            eb('assignments.org_id', '=', anyOf(orgIds)),
+            eb('assignments.org_id', '=', anyOfficialOrgId),
             eb.or([eb('assignments.starts_at', '>=', historyStart).and(isOnSchedule), isAnswerable, isAwaitingStub]),
         ])
     );
+    return sql`own_rows AS ${rows}`;
 }
 
-/** Selects only the columns that crew partners may see. */
-function loadCrewRows(db: Database, ownRows: AssignmentView[]): Promise<CrewAssignment[]> {
-    const gameIds = ownRows.filter((row) => row.is_current).map((row) => row.game_id);
-    return db
-        .selectFrom('assignments')
-        .innerJoin('officiating_roles', 'officiating_roles.id', 'assignments.officiating_role_id')
-        .leftJoin('users', 'users.id', 'assignments.user_id')
-        .select(['assignments.id', 'game_id', 'slot_index', 'officiating_role_id', 'user_id', 'status', 'status_before_removal'])
-        .select(['officiating_roles.name as role_name', nameForCrew.as('display_name'), sql<false>`false`.as('is_own')])
-        .where('game_id', '=', anyOf(gameIds))
-        .where('is_current', '=', true)
-        .where((eb) => eb.not(eb('assignments.id', '=', anyOf(ownRows.map((row) => row.id)))))
-        .orderBy('game_id')
-        .orderBy('slot_index')
-        .modifyEnd(asPrepared)
-        .execute();
-}
-
-/** The user's games in `orgIds`: future ones, those of the last 12 months, and any that is unpaid or unanswered. */
-export async function loadSchedule(
-    db: Database,
-    userId: string,
-    orgIds: string[],
-    now: Date
-): Promise<Pick<Sync, 'games' | 'assignments'>> {
-    const ownRows = orgIds.length > 0 ? await loadOwnRows(db, userId, orgIds, now) : [];
-    if (ownRows.length === 0) return { games: [], assignments: [] };
-
-    const games = await db
-        .selectFrom('games')
-        .select(GAME_COLUMNS)
-        .where('id', '=', anyOf(ownRows.map((row) => row.game_id)))
-        .orderBy('starts_at')
-        .orderBy('id')
-        .modifyEnd(asPrepared)
-        .execute();
-    const crewRows = await loadCrewRows(db, ownRows);
-    return { games, assignments: [...ownRows.map((row) => Object.assign(row, { is_own: true as const })), ...crewRows] };
-}
+export const scheduleFields = sql`
+    ${toGamesJson(games)} AS games,
+    ${toOwnRowsJson(ownRows)} || ${toCrewRowsJson(crewRows)} AS assignments
+`;

@@ -1,43 +1,47 @@
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../config/database.js';
-import { anyOf } from '../../db/operators.js';
+import { createJsonRowsSelector } from '../../db/jsonRows.js';
 import { asPrepared } from '../../db/preparedStatements.js';
 import { payLineSchema, payStubSchema } from '../../schemas/stub.schema.js';
-import type { Sync } from '../../schemas/sync.schema.js';
 import { toZonedTime } from '../../utils/time.js';
+import { anyOfficialOrgId } from './syncMemberships.js';
 
-const STUB_COLUMNS = payStubSchema.keyof().options;
-const LINE_COLUMNS = payLineSchema.keyof().options;
+/** The start of last year, by the name of a time zone. */
+export type StubCutoffs = Record<string, Date>;
 
-function getStartOfLastYear(now: Date, timezone: string): Date {
-    return toZonedTime(now, timezone).minus({ years: 1 }).startOf('year').toJSDate();
-}
+const toStubsJson = createJsonRowsSelector(payStubSchema, ['issued_at DESC', 'id DESC']);
+const toLinesJson = createJsonRowsSelector(payLineSchema, ['stub_id', 'line_index']);
 
-/** The stubs that `organizations` issued to the user this year or last, each by its own time zone. */
-export async function loadStubs(
-    db: Database,
-    userId: string,
-    organizations: Sync['organizations'],
-    now: Date
-): Promise<Pick<Sync, 'stubs' | 'lines' | 'has_older_stubs'>> {
-    if (organizations.length === 0) return { stubs: [], lines: [], has_older_stubs: false };
-    const cutoffByOrgId = new Map(organizations.map(({ id, timezone }) => [id, getStartOfLastYear(now, timezone)]));
-    const allStubs = await db
-        .selectFrom('pay_stubs')
-        .select(STUB_COLUMNS)
+const stubs = sql`(SELECT * FROM own_stubs WHERE NOT is_older)`;
+
+const lines = sql`(SELECT * FROM pay_lines WHERE stub_id = any(ARRAY(SELECT id FROM own_stubs WHERE NOT is_older)))`;
+
+/** The cutoffs are computed here, since PostgreSQL may not know every time zone name that a phone reports. */
+export async function loadStubCutoffs(db: Database, userId: string, now: Date): Promise<StubCutoffs> {
+    const rows = await db
+        .selectFrom('memberships')
+        .innerJoin('organizations', 'organizations.id', 'memberships.org_id')
+        .select('timezone')
+        .distinct()
         .where('user_id', '=', userId)
-        .where('status', '=', 'issued')
-        .where('org_id', '=', anyOf(cutoffByOrgId.keys()))
-        .orderBy('issued_at', 'desc')
-        .orderBy('id', 'desc')
+        .modifyEnd(asPrepared)
         .execute();
-    const stubs = allStubs.filter((stub) => Number(stub.issued_at) >= Number(cutoffByOrgId.get(stub.org_id)));
-
-    const linesQuery = db
-        .selectFrom('pay_lines')
-        .select(LINE_COLUMNS)
-        .where('stub_id', '=', anyOf(stubs.map((stub) => stub.id)))
-        .orderBy('stub_id')
-        .orderBy('line_index')
-        .modifyEnd(asPrepared);
-    return { stubs, lines: stubs.length > 0 ? await linesQuery.execute() : [], has_older_stubs: allStubs.length > stubs.length };
+    return Object.fromEntries(
+        rows.map(({ timezone }) => [timezone, toZonedTime(now, timezone).minus({ years: 1 }).startOf('year').toJSDate()])
+    );
 }
+
+/** Defines own_stubs: the stubs issued to the user. If a zone has changed since `cutoffs` were loaded, no stub in it is older. */
+export function defineOwnStubs(userId: string, cutoffs: StubCutoffs): RawBuilder<unknown> {
+    return sql`own_stubs AS (
+        SELECT pay_stubs.*, (issued_at < (${JSON.stringify(cutoffs)}::jsonb ->> timezone)::timestamptz) IS TRUE AS is_older
+        FROM pay_stubs JOIN organizations ON organizations.id = pay_stubs.org_id
+        WHERE user_id = ${userId} AND status = 'issued' AND org_id = ${anyOfficialOrgId}
+    )`;
+}
+
+export const stubFields = sql`
+    ${toStubsJson(stubs)} AS stubs,
+    ${toLinesJson(lines)} AS lines,
+    EXISTS (SELECT FROM own_stubs WHERE is_older) AS has_older_stubs
+`;
