@@ -102,6 +102,13 @@ describe('games tab', () => {
         await expectOnlyLeagues(['U10 Coed', 'U12 Girls', 'U16 Boys']);
     });
 
+    it('opens at the day of the date parameter', async () => {
+        await createOpenGame({ league_event: 'U12 Girls', starts_at: getFutureStart(2) });
+        await createGame(league, { starts_at: getFutureStart(40) });
+        await renderApp({ user: league.assigner, path: `/games?date=${getFutureDate(40)}` });
+        await expectOnlyLeagues(['U16 Boys']);
+    });
+
     it('finds a game by its team', async () => {
         await renderSeason();
         await typeText(/^Search/, 'otters');

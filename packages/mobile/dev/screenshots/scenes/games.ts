@@ -94,6 +94,7 @@ export const scenes: Scene[] = [
 
     games,
     ...createStateScenes(games, '/games/days'),
+    createVariant(games, 'next-day', { interact: (page) => tapControl(page, /3 games · 2 open slots/) }),
     createVariant(games, 'empty', { account: createOrganization }),
     createVariant(games, 'league-filter', { interact: (page) => tapControl(page, /^League$/) }),
     createVariant(games, 'open-slots', { interact: (page) => tapControl(page, /^Open slots$/) }),

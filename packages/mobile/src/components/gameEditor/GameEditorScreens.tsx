@@ -1,12 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useNow } from '../../hooks/useNow';
+import { useDateParam } from '../../hooks/useDateParam';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useGetGameQuery } from '../../state/api/endpoints.generated';
 import { useAppSelector } from '../../state/hooks';
 import { selectActiveRoles } from '../../state/rates/roleSelectors';
-import { addToDate, getLocalDate, parseDate } from '../../utils/time';
+import { addToDate } from '../../utils/time';
 import { QueryState, type QueryStatus, Screen, ScreenScroll, StackHeader } from '../common';
 import { GameEditor } from './GameEditor';
 import { createDuplicateValues, createEmptyValues, toFormValues } from './gameForm';
@@ -21,18 +21,15 @@ function UnloadedEditor({ title, query }: { title: string; query: QueryStatus })
     );
 }
 
-/** Takes the parameter `date` (YYYY-MM-DD), or `sourceId` for the game to duplicate. */
+/** Takes the parameter `date` (YYYY-MM-DD, by default tomorrow), or `sourceId` for the game to duplicate. */
 export function NewGameScreen(): ReactElement {
     const { date, sourceId } = useLocalSearchParams<{ date?: string; sourceId?: string }>();
     const { timezone } = useOrganization();
     const activeRoles = useAppSelector(selectActiveRoles);
-    const tomorrow = addToDate(getLocalDate(useNow(), timezone), 1, 'day');
+    const validDate = useDateParam(timezone);
     const query = useGetGameQuery(sourceId ? { id: sourceId } : skipToken);
 
-    if (!sourceId) {
-        const isValidDate = date !== undefined && parseDate(date).format('YYYY-MM-DD') === date;
-        return <GameEditor initialValues={createEmptyValues(isValidDate ? date : tomorrow)} />;
-    }
+    if (!sourceId) return <GameEditor initialValues={createEmptyValues(date ? validDate : addToDate(validDate, 1, 'day'))} />;
     if (!query.data) return <UnloadedEditor title="New game" query={query} />;
     return <GameEditor initialValues={createDuplicateValues(query.data, activeRoles, timezone)} />;
 }

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { GameDay } from '../../state/api/endpoints.generated';
 import { radius, spacing, useAppTheme } from '../../styles/theme';
@@ -62,15 +62,21 @@ interface DayStripProps {
 
 /** The days that have games, scrolling sideways. It opens with one earlier day in view. */
 export function DayStrip({ days, today, selectedDate, onSelect }: DayStripProps): ReactElement {
-    const selectedIndex = days.findIndex((day) => day.date === selectedDate);
+    const listRef = useRef<FlashListRef<GameDay>>(null);
+    const firstVisibleIndex = Math.max(0, days.findIndex((day) => day.date === selectedDate) - 1);
+
+    // A link or a filter can select a day that is out of view.
+    useEffect(() => {
+        void listRef.current?.scrollToIndex({ index: firstVisibleIndex, viewOffset: -spacing.md, animated: true });
+    }, [firstVisibleIndex]);
+
     return (
         <View style={styles.strip}>
             <FlashList
-                // Another set of days mounts a new list, which scrolls to the selected one.
-                key={`${days[0]?.date} ${days.length}`}
+                ref={listRef}
                 horizontal
                 data={days}
-                initialScrollIndex={Math.max(0, selectedIndex - 1)}
+                initialScrollIndex={firstVisibleIndex}
                 keyExtractor={(day) => day.date}
                 renderItem={({ item: day }) => (
                     <DayButton day={day} isToday={day.date === today} isSelected={day.date === selectedDate} onSelect={onSelect} />

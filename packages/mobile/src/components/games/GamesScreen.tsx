@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDateParam } from '../../hooks/useDateParam';
 import { useNow } from '../../hooks/useNow';
 import { useOrganization } from '../../hooks/useOrganization';
 import { layout } from '../../styles/layout';
@@ -14,6 +15,10 @@ import { GameFilterChips, type GameFilters } from './GameFilterChips';
 import { GameList } from './GameList';
 import { TransferButtons } from './TransferButtons';
 import { useSeason } from './useSeason';
+
+function selectDate(date: string): void {
+    router.setParams({ date });
+}
 
 function NoGames({ isFiltered }: { isFiltered: boolean }): ReactElement {
     if (isFiltered) return <EmptyState icon="magnify" title="No matching games" message="Try another search or fewer filters." />;
@@ -30,10 +35,10 @@ function NoGames({ isFiltered }: { isFiltered: boolean }): ReactElement {
 export function GamesScreen(): ReactElement {
     const { timezone } = useOrganization();
     const today = getLocalDate(useNow(), timezone);
-    const [pickedDate, setPickedDate] = useState<string | null>(null);
+    const pickedDate = useDateParam(timezone);
     const [searchText, setSearchText] = useState('');
     const [filters, setFilters] = useState<GameFilters>({});
-    const { days, shownDay, games, query } = useSeason(pickedDate ?? today, filters, searchText || undefined);
+    const { days, shownDay, games, query } = useSeason(pickedDate, filters, searchText || undefined);
     const isFiltered = searchText !== '' || Object.values(filters).some(Boolean);
     const isSeasonEmpty = games?.length === 0 && !isFiltered;
 
@@ -43,7 +48,7 @@ export function GamesScreen(): ReactElement {
 
     const header = (
         <TabHeader title="Games" actions={<TransferButtons />}>
-            {shownDay && <DayStrip days={days} today={today} selectedDate={shownDay.date} onSelect={setPickedDate} />}
+            {shownDay && <DayStrip days={days} today={today} selectedDate={shownDay.date} onSelect={selectDate} />}
         </TabHeader>
     );
     return (
@@ -62,7 +67,10 @@ export function GamesScreen(): ReactElement {
                 renderDayHeading={renderDayHeading}
                 empty={<NoGames isFiltered={isFiltered} />}
             />
-            <Fab label="New game" onPress={() => router.push(pickedDate ? `/game/new?date=${pickedDate}` : '/game/new')} />
+            <Fab
+                label="New game"
+                onPress={() => router.push(pickedDate !== today ? `/game/new?date=${pickedDate}` : '/game/new')}
+            />
         </Screen>
     );
 }

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import type { CandidateConflict, OfficialCandidate } from '../../state/api/endpoints.generated';
+import type { OfficialCandidate } from '../../state/api/endpoints.generated';
 import { Avatar, ListRow, Tag } from '../common';
 import { TAGS_BY_CONFLICT } from './candidateText';
 
@@ -11,7 +11,7 @@ interface CandidateRowProps {
 }
 
 export const CandidateRow = memo(function CandidateRow({ candidate, description, onPick }: CandidateRowProps): ReactElement {
-    const conflict: CandidateConflict | null = candidate.reason;
+    const conflict = candidate.reason;
     return (
         <ListRow
             title={candidate.display_name}

@@ -72,7 +72,7 @@ export function OfficialPickerSheet(props: OfficialPickerSheetProps): ReactEleme
 
     const pickCandidate = useCallback(
         async (candidate: OfficialCandidate): Promise<void> => {
-            if (candidate.status === 'warning') {
+            if (candidate.status === 'warning' && candidate.reason) {
                 const isConfirmed = await confirm({
                     title: `Assign ${candidate.display_name} anyway?`,
                     message: `${describeConflict(candidate.reason, timezone)}. You can still ask them to work it.`,
@@ -93,7 +93,7 @@ export function OfficialPickerSheet(props: OfficialPickerSheetProps): ReactEleme
 
     function renderRow({ item: row }: { item: SectionRow<OfficialCandidate> }): ReactElement {
         if (row.type === 'label') return <SectionLabel>{row.label}</SectionLabel>;
-        const canPick = row.item.status !== 'forbidden' || (allowsOverlap && row.item.reason.code !== 'in_crew');
+        const canPick = row.item.status !== 'forbidden' || (allowsOverlap && row.item.reason?.code !== 'in_crew');
         return (
             <CandidateRow
                 candidate={row.item}

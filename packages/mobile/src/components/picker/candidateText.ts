@@ -46,7 +46,7 @@ export function describeCandidate(candidate: OfficialCandidate, startsAt: string
     if (candidate.reason) return describeConflict(candidate.reason, timezone);
 
     const gameCount = candidate.week_game_count;
-    const venueGame: GameLabel | null = candidate.same_venue_game;
+    const venueGame = candidate.same_venue_game;
     if (!venueGame) return gameCount === 0 ? 'No games this week' : `${formatCount(gameCount, 'game')} this week`;
 
     const isEarlier = toEpochMs(venueGame.starts_at) < toEpochMs(startsAt);
