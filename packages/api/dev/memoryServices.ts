@@ -8,7 +8,7 @@ export class MemoryMailer implements Mailer {
     }
 }
 
-export interface RecordedPush extends PushRecipient, PushMessage {}
+interface RecordedPush extends PushRecipient, PushMessage {}
 
 export class MemoryPushService implements PushService {
     readonly pushes: RecordedPush[] = [];

@@ -16,13 +16,13 @@ export interface TemporaryDatabase {
 }
 
 /** The address of the database `name` on the same server as DEV_DATABASE_URL. */
-export function getDatabaseUrl(name: string): string {
+function getDatabaseUrl(name: string): string {
     const url = new URL(DEV_DATABASE_URL);
     url.pathname = `/${name}`;
     return url.toString();
 }
 
-export async function runAdminQuery(text: string, values?: unknown[]): Promise<pg.QueryResult> {
+async function runAdminQuery(text: string, values?: unknown[]): Promise<pg.QueryResult> {
     const client = new pg.Client(getDatabaseUrl('postgres'));
     await client.connect();
     try {

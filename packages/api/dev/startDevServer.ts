@@ -26,7 +26,7 @@ interface DevServerOptions {
     includeDemoData: boolean;
 }
 
-export interface DevServer extends RunningServer {
+interface DevServer extends RunningServer {
     url: string;
 }
 

@@ -33,13 +33,13 @@ export const STATUS_BY_ERROR_CODE = {
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
 
-export interface FieldError {
+interface FieldError {
     /** The dotted path of the field, such as `slots.0.user_id`. */
     field: string;
     message: string;
 }
 
-export interface ErrorDetails {
+interface ErrorDetails {
     fields?: FieldError[];
     /** Also sent as the Retry-After header. */
     retry_after_seconds?: number;
@@ -68,4 +68,12 @@ export function createNotFoundError(): ApiError {
 
 export function createFieldError(field: string, message: string): ApiError {
     return new ApiError('invalid_request', message, { fields: [{ field, message }] });
+}
+
+export function createNameTakenError(message: string): ApiError {
+    return new ApiError('name_taken', message, { fields: [{ field: 'name', message }] });
+}
+
+export function createUnauthenticatedError(): ApiError {
+    return new ApiError('unauthenticated', 'Please sign in again.');
 }

@@ -11,7 +11,7 @@ const IDLE_CONNECTION_CHECK_INTERVAL_MS = 50;
 // Shorter than the 30 s after which common process managers send SIGKILL.
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
-export interface ServerOptions extends EventServerOptions {
+interface ServerOptions extends EventServerOptions {
     /** Undefined for all interfaces. */
     host: string | undefined;
     port: number;

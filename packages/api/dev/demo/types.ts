@@ -14,7 +14,7 @@ export interface DemoLeague {
     teams: string[];
 }
 
-export interface DemoVenue {
+interface DemoVenue {
     name: string;
     address: string;
     fields: string[];

@@ -8,7 +8,7 @@ const DEFAULT_PORT = 4000;
 const MIN_SECRET_LENGTH = 32;
 const PORT_MESSAGE = 'must be an integer from 0 to 65535';
 
-export class SettingsError extends Error {}
+class SettingsError extends Error {}
 
 /** Wraps `parse` as a zod transform that reports `message` when it throws. */
 function createTransform<Output>(parse: (value: string) => Output, message: string) {
@@ -66,7 +66,7 @@ const serverSettingsSchema = databaseSettingsSchema.extend({
         .optional(),
 });
 
-export type ServerSettings = z.output<typeof serverSettingsSchema>;
+type ServerSettings = z.output<typeof serverSettingsSchema>;
 
 function parseEnvironment<Settings>(schema: z.ZodType<Settings>, environment: NodeJS.ProcessEnv): Settings {
     const nonEmptyVariables = Object.entries(environment).filter(([, value]) => value !== '');

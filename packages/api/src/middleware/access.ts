@@ -7,7 +7,7 @@ import { type Member, requireMembership } from '../services/access.service.js';
 import { authenticateToken, type Session } from '../services/session.service.js';
 import { authenticateSyncCaller, type SyncCaller } from '../services/sync/syncVersion.js';
 
-export interface RouteInput {
+interface RouteInput {
     params: unknown;
     query: unknown;
     body: unknown;
@@ -28,7 +28,7 @@ const orgIdInputSchema = z.union([
     z.object({ body: organizationQuerySchema }).transform((input) => input.body.org_id),
 ]);
 
-export function getBearerToken(request: Request): string {
+function getBearerToken(request: Request): string {
     return /^Bearer (\S+)$/i.exec(request.get('authorization') ?? '')?.[1] ?? '';
 }
 

@@ -9,7 +9,8 @@ import {
 } from '../schemas/assignment.schema.js';
 import { idParamsSchema } from '../schemas/common.schema.js';
 import { gameDetailSchema } from '../schemas/game.schema.js';
-import { acceptAssignment, acceptAssignments, declineAssignment } from '../services/assignments/answer.service.js';
+import { acceptAssignment, acceptAssignments } from '../services/assignments/accept.service.js';
+import { declineAssignment } from '../services/assignments/decline.service.js';
 import { assignSlot } from '../services/games/gameEditor.service.js';
 import { defineRoute } from './defineRoute.js';
 

@@ -7,12 +7,8 @@ import {
     officiatingRoleSchema,
     updateOfficiatingRoleSchema,
 } from '../schemas/officiatingRole.schema.js';
-import {
-    createOfficiatingRole,
-    listOfficiatingRoles,
-    removeOfficiatingRole,
-    updateOfficiatingRole,
-} from '../services/officiatingRole.service.js';
+import { createOfficiatingRole, listOfficiatingRoles, updateOfficiatingRole } from '../services/officiatingRole.service.js';
+import { removeOfficiatingRole } from '../services/officiatingRoleRemoval.service.js';
 import { defineRoute, setCreateStatus } from './defineRoute.js';
 
 export const officiatingRoleRoutes = [

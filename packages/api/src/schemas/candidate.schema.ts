@@ -3,22 +3,17 @@ import { gameLabelSchema } from './availability.schema.js';
 import {
     createPageSchema,
     createTextSchema,
-    durationSchema,
+    crewUserIdsSchema,
+    durationTextSchema,
     idSchema,
     instantInputSchema,
-    MAX_SLOT_COUNT,
     organizationQuerySchema,
     pageQueryShape,
 } from './common.schema.js';
 
-const crewUserIdsSchema = z
-    .string()
-    .transform((text) => text.split(',').filter(Boolean))
-    .pipe(z.array(idSchema).max(MAX_SLOT_COUNT));
-
 export const candidateQuerySchema = organizationQuerySchema.extend({
     starts_at: instantInputSchema,
-    duration_min: z.coerce.number().pipe(durationSchema).meta({ type: 'integer' }),
+    duration_min: durationTextSchema,
     officiating_role_id: idSchema,
     league_event: createTextSchema(200).default(''),
     venue_name: createTextSchema(200).default(''),

@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { STATUS_BY_ERROR_CODE, type ErrorCode } from '../errors.js';
 import { importErrorDetailsShape } from './importError.schema.js';
 
-export const MAX_AMOUNT_CENTS = 100_000_000;
+const MAX_AMOUNT_CENTS = 100_000_000;
 export const MAX_SLOT_COUNT = 20;
-export const MAX_PAGE_SIZE = 200;
+const MAX_PAGE_SIZE = 200;
 const DEFAULT_PAGE_SIZE = 50;
-const MIN_YEAR = 2000;
-const MAX_YEAR = 2099;
+export const MIN_YEAR = 2000;
+export const MAX_YEAR = 2099;
 const YEAR_RANGE_MESSAGE = `Use a year from ${MIN_YEAR} to ${MAX_YEAR}.`;
 
 // PostgreSQL cannot store NUL, and its JSON types reject unpaired surrogates.
@@ -66,6 +66,14 @@ export const organizationQuerySchema = z.object({ org_id: idSchema });
 
 /** The text `true` or `false` in a query string or a multipart field. */
 export const booleanTextSchema = z.enum(['true', 'false']).transform((value) => value === 'true');
+
+export const durationTextSchema = z.coerce.number().pipe(durationSchema).meta({ type: 'integer' });
+
+/** The comma-separated user ids of one crew, in a query string. */
+export const crewUserIdsSchema = z
+    .string()
+    .transform((text) => text.split(',').filter(Boolean))
+    .pipe(z.array(idSchema).max(MAX_SLOT_COUNT));
 
 export const pageQueryShape = {
     cursor: z.string().max(2000).optional(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isUniqueBy } from '../utils/collections.js';
 import {
     createPageSchema,
     dateSchema,
@@ -12,10 +13,6 @@ import { gameDetailSchema } from './game.schema.js';
 
 const MAX_BATCH_SIZE = 2000;
 
-function hasUniqueValues(values: string[]): boolean {
-    return new Set(values).size === values.length;
-}
-
 const substituteSchema = z
     .object({
         assignment_id: idSchema.meta({ description: 'The current row of the slot' }),
@@ -28,10 +25,7 @@ const completionShape = {
     substitutes: z
         .array(substituteSchema)
         .max(MAX_SLOT_COUNT)
-        .refine(
-            (substitutes) => hasUniqueValues(substitutes.map((substitute) => substitute.assignment_id)),
-            'Pick one substitute per slot.'
-        )
+        .refine((substitutes) => isUniqueBy(substitutes, (substitute) => substitute.assignment_id), 'Pick one substitute per slot.')
         .optional(),
     version: versionSchema.optional(),
 };
@@ -44,7 +38,7 @@ export const completeGamesSchema = z
         games: z
             .array(z.object({ game_id: idSchema, ...completionShape }).meta({ id: 'GameCompletion' }))
             .max(MAX_BATCH_SIZE)
-            .refine((games) => hasUniqueValues(games.map((game) => game.game_id)), 'List each game once.'),
+            .refine((games) => isUniqueBy(games, (game) => game.game_id), 'List each game once.'),
     })
     .meta({ id: 'CompleteGamesRequest' });
 

@@ -4,8 +4,10 @@ import {
     booleanTextSchema,
     createPageSchema,
     createTextSchema,
+    crewUserIdsSchema,
     dateSchema,
     durationSchema,
+    durationTextSchema,
     idSchema,
     instantInputSchema,
     instantSchema,
@@ -49,7 +51,7 @@ export const gameDetailSchema = z
     .object({ ...gameSchema.shape, ...gameFlagsShape, assignments: z.array(assignmentSchema) })
     .meta({ id: 'GameDetail' });
 
-export const gameSummarySchema = z
+const gameSummarySchema = z
     .object({
         ...gameSchema.shape,
         ...gameFlagsShape,
@@ -70,6 +72,17 @@ function createDetailSchema(maxLength: number): z.ZodOptional<z.ZodType<string |
 const venueNameSchema = createTextSchema(200);
 const venueAddressSchema = createTextSchema(300);
 const leagueEventSchema = createTextSchema(120);
+
+export const TEXT_FIELDS = [
+    'venue_name',
+    'playing_field_name',
+    'venue_address',
+    'league_event',
+    'home_team',
+    'away_team',
+    'game_number',
+    'notes',
+] as const;
 
 export const gameFieldsSchema = z.object({
     starts_at: instantInputSchema,
@@ -172,12 +185,10 @@ export const gameCountSchema = z.object({ game_count: z.int() }).meta({ id: 'Gam
 export const overlapQuerySchema = organizationQuerySchema.extend({
     game_id: idSchema.optional().meta({ description: 'The game being edited' }),
     starts_at: instantInputSchema,
-    duration_min: z.coerce.number().pipe(durationSchema).meta({ type: 'integer' }),
-    user_ids: z
-        .string()
-        .transform((value) => value.split(',').filter(Boolean))
-        .pipe(z.array(idSchema).max(MAX_SLOT_COUNT))
-        .meta({ description: 'Comma-separated, one per filled slot. Leave out a slot that stays declined.' }),
+    duration_min: durationTextSchema,
+    user_ids: crewUserIdsSchema.meta({
+        description: 'Comma-separated, one per filled slot. Leave out a slot that stays declined.',
+    }),
 });
 
 const overlapSchema = z

@@ -1,5 +1,15 @@
 import { z } from 'zod';
-import { dateSchema, durationSchema, idSchema, instantSchema, MAX_SLOT_COUNT, nameSchema } from './common.schema.js';
+import {
+    dateSchema,
+    durationSchema,
+    idSchema,
+    instantSchema,
+    MAX_SLOT_COUNT,
+    MAX_YEAR,
+    MIN_YEAR,
+    nameSchema,
+} from './common.schema.js';
+import { TEXT_FIELDS } from './game.schema.js';
 import {
     columnIndexSchema,
     importCountsSchema,
@@ -50,7 +60,7 @@ const gameImportOptionsSchema = z
     .object({
         ...tableOptionsShape,
         date_order: dateOrderSchema.optional(),
-        year: z.int().min(2000).max(2099).optional().describe('The year of the first date that has none'),
+        year: z.int().min(MIN_YEAR).max(MAX_YEAR).optional().describe('The year of the first date that has none'),
         clock_format: clockFormatSchema.optional(),
         timezone: timezoneSchema.optional().describe('For rows that give no zone; by default the organization’s'),
         columns: gameColumnsSchema.optional(),
@@ -65,21 +75,7 @@ export const gameImportBodySchema = z
     .object({ ...uploadShape, options: z.preprocess(parseJsonField, gameImportOptionsSchema).optional() })
     .meta({ id: 'GameImportRequest' });
 
-const changedFieldSchema = z
-    .enum([
-        'status',
-        'starts_at',
-        'duration_min',
-        'venue_name',
-        'playing_field_name',
-        'venue_address',
-        'league_event',
-        'home_team',
-        'away_team',
-        'game_number',
-        'notes',
-    ])
-    .meta({ id: 'GameImportChangedField' });
+const changedFieldSchema = z.enum(['status', 'starts_at', 'duration_min', ...TEXT_FIELDS]).meta({ id: 'GameImportChangedField' });
 
 const gameChangeSchema = z
     .object({ field: changedFieldSchema, old_value: z.string().nullable(), new_value: z.string().nullable() })

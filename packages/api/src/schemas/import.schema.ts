@@ -28,7 +28,7 @@ export function parseJsonField(value: unknown, context: z.RefinementCtx): unknow
     }
 }
 
-export const importOutcomeSchema = z.enum(['created', 'updated', 'unchanged', 'skipped', 'invalid']).meta({ id: 'ImportOutcome' });
+const importOutcomeSchema = z.enum(['created', 'updated', 'unchanged', 'skipped', 'invalid']).meta({ id: 'ImportOutcome' });
 
 export const importCountsSchema = z
     .object({ created: z.int(), updated: z.int(), unchanged: z.int(), skipped: z.int(), invalid: z.int() })

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isUniqueBy } from '../utils/collections.js';
 import { amountSchema, durationSchema, idSchema, MAX_SLOT_COUNT, nameSchema } from './common.schema.js';
 
 const MAX_RATE_COUNT = 200;
@@ -25,15 +26,15 @@ export const savedLeagueTemplateSchema = z
     })
     .meta({ id: 'SavedLeagueTemplate' });
 
-function hasOneRatePerRole(rates: { officiating_role_id: string }[]): boolean {
-    return new Set(rates.map((rate) => rate.officiating_role_id)).size === rates.length;
-}
-
 const templateContentShape = {
     name: nameSchema,
     duration_min: durationSchema,
     crew_role_ids: z.array(idSchema).max(MAX_SLOT_COUNT, `A crew has at most ${MAX_SLOT_COUNT} slots.`),
-    rates: z.array(templateRateSchema).max(MAX_RATE_COUNT).refine(hasOneRatePerRole, 'Give each role one rate.').default([]),
+    rates: z
+        .array(templateRateSchema)
+        .max(MAX_RATE_COUNT)
+        .refine((rates) => isUniqueBy(rates, (rate) => rate.officiating_role_id), 'Give each role one rate.')
+        .default([]),
 };
 
 export const createLeagueTemplateSchema = z

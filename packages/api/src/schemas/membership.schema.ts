@@ -14,9 +14,9 @@ const MAX_QUALIFICATION_COUNT = 200;
 const MAX_SELECTED_MEMBERSHIP_COUNT = 1000;
 const MAX_GAMES_PER_DAY = 20;
 
-export const memberRoleSchema = z.enum(['official', 'assigner']).meta({ id: 'MemberRole' });
+const memberRoleSchema = z.enum(['official', 'assigner']).meta({ id: 'MemberRole' });
 
-export const membershipStatusSchema = z.enum(['invited', 'active', 'declined', 'revoked']).meta({ id: 'MembershipStatus' });
+const membershipStatusSchema = z.enum(['invited', 'active', 'declined', 'revoked']).meta({ id: 'MembershipStatus' });
 
 export const membershipSchema = z
     .object({

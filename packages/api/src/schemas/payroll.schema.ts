@@ -5,6 +5,8 @@ import {
     errorSchema,
     idSchema,
     instantSchema,
+    MAX_YEAR,
+    MIN_YEAR,
     organizationQuerySchema,
     pageQueryShape,
     versionSchema,
@@ -104,7 +106,7 @@ export const stubExportQuerySchema = organizationQuerySchema
     .refine((query) => query.start_date <= query.end_date, { ...periodOrderIssue, path: ['end_date'] });
 
 export const totalsExportQuerySchema = organizationQuerySchema.extend({
-    year: z.coerce.number().int().min(2000).max(2099).meta({ type: 'integer' }),
+    year: z.coerce.number().int().min(MIN_YEAR).max(MAX_YEAR).meta({ type: 'integer' }),
 });
 
 export type PayrollSummary = z.infer<typeof payrollSummarySchema>;

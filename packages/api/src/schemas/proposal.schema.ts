@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isUniqueBy } from '../utils/collections.js';
 import { addDays } from '../utils/time.js';
 import { gameLabelSchema } from './availability.schema.js';
 import { conflictCodeSchema } from './candidate.schema.js';
@@ -30,8 +31,6 @@ const slotShape = {
 const proposedSlotSchema = z.object({ ...slotShape, user_id: idSchema, display_name: z.string() }).meta({ id: 'ProposedSlot' });
 
 const unfilledReasonSchema = z.enum(['no_officials', 'none_qualified', 'none_available']).meta({ id: 'UnfilledReason' });
-
-export type UnfilledReason = z.output<typeof unfilledReasonSchema>;
 
 const conflictCountSchema = z.object({ code: conflictCodeSchema, official_count: z.int() }).meta({ id: 'ConflictCount' });
 
@@ -83,7 +82,7 @@ export const applyProposalSchema = organizationQuerySchema
         proposals: z
             .array(proposalRowSchema)
             .max(MAX_PROPOSAL_SLOT_COUNT)
-            .refine((rows) => new Set(rows.map((row) => row.assignment_id)).size === rows.length, 'List each slot once.'),
+            .refine((rows) => isUniqueBy(rows, (row) => row.assignment_id), 'List each slot once.'),
     })
     .meta({ id: 'ApplyProposalRequest' });
 

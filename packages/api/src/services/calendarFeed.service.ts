@@ -4,9 +4,10 @@ import type { Database } from '../config/database.js';
 import type { AppContext } from '../context.js';
 import type { AssignmentStatus, Games } from '../db/schema.generated.js';
 import { createNotFoundError } from '../errors.js';
-import { formatVenue } from '../utils/format.js';
+import { formatTeams, formatVenue } from '../utils/format.js';
 import { addMilliseconds, DAY_MS } from '../utils/time.js';
 import { generateToken, hashToken } from '../utils/tokens.js';
+import { selectOfficialOrgIds } from './members/membershipQueries.js';
 
 export const CALENDAR_FEED_PATH = '/calendar-feeds/:token/games.ics';
 
@@ -47,12 +48,6 @@ export async function deleteCalendarFeed({ db }: AppContext, userId: string): Pr
 
 /** The games that the user holds, or held until they were canceled, in organizations where they are an active official. */
 async function loadFeedGames(db: Database, userId: string, earliestStart: Date): Promise<FeedGame[]> {
-    const activeOrgIds = db
-        .selectFrom('memberships')
-        .select('org_id')
-        .where('user_id', '=', userId)
-        .where('role', '=', 'official')
-        .where('status', '=', 'active');
     return db
         .selectFrom('assignments')
         .innerJoin('games', 'games.id', 'assignments.game_id')
@@ -63,7 +58,7 @@ async function loadFeedGames(db: Database, userId: string, earliestStart: Date):
         .select(['officiating_roles.name as role_name', 'organizations.name as organization_name'])
         .where('assignments.user_id', '=', userId)
         .where('assignments.starts_at', '>', earliestStart)
-        .where('assignments.org_id', 'in', activeOrgIds)
+        .where('assignments.org_id', 'in', selectOfficialOrgIds(db, userId))
         .where('assignments.is_current', '=', true)
         .where((eb) =>
             eb('assignments.occupies_time', '=', true).or('assignments.status_before_removal', 'in', ['pending', 'accepted'])
@@ -80,7 +75,7 @@ function getEventState(game: FeedGame): { status: ICalEventStatus; titlePrefix: 
 /** The assigner's notes are left out, since they may mention pay or the crew. */
 function createEvent(game: FeedGame): ICalEventData {
     const { status, titlePrefix } = getEventState(game);
-    const teams = [game.home_team, game.away_team].filter(Boolean).join(' vs ');
+    const teams = formatTeams(game);
     return {
         id: `${game.id}@whistlebook`,
         sequence: game.version,

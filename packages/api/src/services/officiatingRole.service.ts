@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../config/database.js';
 import type { AppContext } from '../context.js';
-import { ApiError, createNotFoundError } from '../errors.js';
+import { createNameTakenError, createNotFoundError } from '../errors.js';
 import type { CreateResult } from '../routes/defineRoute.js';
 import type {
     CreateOfficiatingRoleInput,
@@ -31,7 +31,7 @@ export async function listOfficiatingRoles(db: Database, query: OfficiatingRoleQ
     return createPage(roles, query.limit, (role) => [role.sort_index]);
 }
 
-async function refuseDuplicateName({ db, organization }: OrganizationWrite, name: string, ownRoleId?: string): Promise<void> {
+async function requireUnusedName({ db, organization }: OrganizationWrite, name: string, ownRoleId?: string): Promise<void> {
     const role = await db
         .selectFrom('officiating_roles')
         .select(['id', 'name'])
@@ -40,8 +40,7 @@ async function refuseDuplicateName({ db, organization }: OrganizationWrite, name
         .where(sql<boolean>`lower(name) = lower(${name})`)
         .executeTakeFirst();
     if (!role || role.id === ownRoleId) return;
-    const message = `You already have a role named ${role.name}.`;
-    throw new ApiError('name_taken', message, { fields: [{ field: 'name', message }] });
+    throw createNameTakenError(`You already have a role named ${role.name}.`);
 }
 
 export function createOfficiatingRole(
@@ -58,7 +57,7 @@ export function createOfficiatingRole(
             .executeTakeFirst();
         if (stored) return { record: stored, isNew: false };
 
-        await refuseDuplicateName(write, input.name);
+        await requireUnusedName(write, input.name);
         const record = await write.db
             .insertInto('officiating_roles')
             .values({ ...input, org_id: write.organization.id })
@@ -77,7 +76,7 @@ export function updateOfficiatingRole(
     input: UpdateOfficiatingRoleInput
 ): Promise<OfficiatingRole> {
     return writeAsMember(context, caller, async (write) => {
-        await refuseDuplicateName(write, input.name, roleId);
+        await requireUnusedName(write, input.name, roleId);
         // Officials see the role's name, and its rate on pending slots.
         write.changes.markAllMembersChanged();
         return write.db
@@ -86,61 +85,5 @@ export function updateOfficiatingRole(
             .where('id', '=', roleId)
             .returningAll()
             .executeTakeFirstOrThrow(createNotFoundError);
-    });
-}
-
-/** Deleting an official's only qualified role would leave an empty list, which means every role, so that counts as a use. */
-async function isRoleInUse({ db, organization }: OrganizationWrite, roleId: string): Promise<boolean> {
-    const assignments = db
-        .selectFrom('games')
-        .innerJoin('assignments', 'assignments.game_id', 'games.id')
-        .select('assignments.id')
-        .where('games.org_id', '=', organization.id)
-        .where('assignments.officiating_role_id', '=', roleId);
-    const soleQualifications = db
-        .selectFrom('memberships')
-        .select('id')
-        .where('org_id', '=', organization.id)
-        .where(sql<boolean>`qualified_role_ids = ARRAY[${roleId}::uuid]`);
-    const firstUse = await assignments.unionAll(soleQualifications).limit(1).executeTakeFirst();
-    return firstUse !== undefined;
-}
-
-async function removeRoleFromTemplates({ db, organization }: OrganizationWrite, roleId: string): Promise<void> {
-    await db.deleteFrom('league_template_rates').where('officiating_role_id', '=', roleId).execute();
-    await db
-        .updateTable('league_templates')
-        .set({ crew_role_ids: sql`array_remove(crew_role_ids, ${roleId})` })
-        .where('org_id', '=', organization.id)
-        .where(sql<boolean>`${roleId} = any(crew_role_ids)`)
-        .execute();
-}
-
-async function deleteUnusedRole({ db, organization }: OrganizationWrite, roleId: string): Promise<void> {
-    await db
-        .updateTable('memberships')
-        .set({ qualified_role_ids: sql`array_remove(qualified_role_ids, ${roleId})` })
-        .where('org_id', '=', organization.id)
-        .where(sql<boolean>`${roleId} = any(qualified_role_ids)`)
-        .execute();
-    await db.deleteFrom('officiating_roles').where('id', '=', roleId).execute();
-}
-
-async function retireRole({ db, now }: OrganizationWrite, roleId: string): Promise<void> {
-    await db
-        .updateTable('officiating_roles')
-        .set({ retired_at: now })
-        .where('id', '=', roleId)
-        .where('retired_at', 'is', null)
-        .execute();
-}
-
-/** Retires a role that is in use, which its games keep, and deletes any other. */
-export function removeOfficiatingRole(context: AppContext, caller: Member, roleId: string): Promise<void> {
-    return writeAsMember(context, caller, async (write) => {
-        await removeRoleFromTemplates(write, roleId);
-        if (await isRoleInUse(write, roleId)) await retireRole(write, roleId);
-        else await deleteUnusedRole(write, roleId);
-        write.changes.markAllMembersChanged();
     });
 }

@@ -2,7 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../config/database.js';
 import type { AppContext } from '../context.js';
 import { asPrepared } from '../db/preparedStatements.js';
-import { ApiError } from '../errors.js';
+import { createUnauthenticatedError } from '../errors.js';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../utils/time.js';
 import { generateToken, hashToken } from '../utils/tokens.js';
 
@@ -37,7 +37,7 @@ export async function authenticateAndSelect<Value>(
         WHERE token_hash = ${hashToken(token)} AND last_used_at > ${addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS)}
         ${asPrepared}`.execute(db);
     const [row] = rows;
-    if (!row) throw new ApiError('unauthenticated', 'Please sign in again.');
+    if (!row) throw createUnauthenticatedError();
 
     if (now.getTime() - row.last_used_at.getTime() > LAST_USED_RESOLUTION_MS) {
         await db.updateTable('sessions').set({ last_used_at: now }).where('id', '=', row.id).execute();

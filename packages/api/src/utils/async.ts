@@ -5,7 +5,7 @@ export interface BackgroundService {
     stop(): Promise<void>;
 }
 
-export class TimeoutError extends Error {}
+class TimeoutError extends Error {}
 
 /** Rejects after `timeoutMs`. The work behind `promise` is not canceled. */
 export async function withTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {

@@ -1,10 +1,5 @@
 import { toZonedTime } from './time.js';
 
-/** "Apr 17" */
-export function formatShortDate(instant: Date, timezone: string): string {
-    return toZonedTime(instant, timezone).toFormat('MMM d');
-}
-
 /** "11:00 AM" */
 export function formatTime(instant: Date, timezone: string): string {
     return toZonedTime(instant, timezone).toFormat('h:mm a');
@@ -34,4 +29,9 @@ export function formatCount(count: number, singular: string, plural = `${singula
 /** "Riverside Park, Field 1" */
 export function formatVenue(game: { venue_name: string; playing_field_name: string | null }): string {
     return [game.venue_name, game.playing_field_name].filter(Boolean).join(', ') || 'Venue to be announced';
+}
+
+/** "Hawks vs Rovers", or an empty string for a game without teams. */
+export function formatTeams(game: { home_team: string | null; away_team: string | null }): string {
+    return [game.home_team, game.away_team].filter(Boolean).join(' vs ');
 }

@@ -29,7 +29,7 @@ describe('session tokens', () => {
         await user.api.patch('/me').expect(401);
     });
 
-    it('outlive 90 days when they are used', async () => {
+    it('stay valid beyond 90 days when they are used', async () => {
         const user = await createUser(server);
         server.clock.advanceBy(89 * DAY_MS);
         await user.api.patch('/me').expect(200);

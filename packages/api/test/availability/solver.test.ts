@@ -70,7 +70,7 @@ describe('solveAssignments', () => {
         expect(userIds).toEqual(['first', 'second', 'second', 'first']);
     });
 
-    it('keeps each official at one venue when nobody has room for another game', async () => {
+    it('keeps each official at one venue when nobody has capacity for another game', async () => {
         const slots = [buildSlot(9), buildSlot(11), buildSlot(13, { venueKey: 'south' }), buildSlot(15, { venueKey: 'south' })];
         const officials = ['first', 'second'].map((userId) => buildOfficial(userId, { maxGamesPerDay: 2 }));
         const [north, laterNorth, south, laterSouth] = await solveForUserIds(slots, officials);

@@ -94,7 +94,7 @@ describe('XLSX files', () => {
         ]);
     });
 
-    it('passes over a sheet of notes before the schedule', async () => {
+    it('skips a sheet of notes before the schedule', async () => {
         const { counts } = await previewSchedule(league, await buildWorkbook([['Read me first']], SHEET));
 
         expect(counts).toEqual(buildCounts({ created: 1 }));

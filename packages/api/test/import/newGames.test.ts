@@ -91,7 +91,7 @@ describe('outcomes', () => {
         expect(rows[1]).toMatchObject({ outcome: 'invalid', reason: 'Game number 101 is also on row 2' });
     });
 
-    it('leaves out an unticked new game', async () => {
+    it('skips an unticked new game', async () => {
         await importSchedule(league, buildSchedule({}, { number: '102' }), { excluded_row_numbers: [2] });
 
         expect(await listStoredGames(server, league)).toMatchObject([{ game_number: '102' }]);

@@ -86,7 +86,7 @@ describe('matching', () => {
         expect(counts).toEqual(buildCounts({ unchanged: 1 }));
     });
 
-    it('sees no change in curly punctuation', async () => {
+    it('reports no change for curly punctuation', async () => {
         const secondFile = buildSchedule({ venue: 'St Mary’s – East' });
 
         const counts = await getCountsOfSecondImport(buildSchedule({ venue: "St Mary's - East" }), secondFile);
@@ -145,7 +145,7 @@ describe('updates', () => {
         expect(await listStoredGames(server, league)).toMatchObject([{ venue_name: 'Elm Park', venue_address: '' }]);
     });
 
-    it('leaves a game that is missing from the file alone', async () => {
+    it('does not change a game that is missing from the file', async () => {
         await importSchedule(league, buildSchedule({}));
 
         await importSchedule(league, buildSchedule({ number: '102', time: '1:00 PM' }));

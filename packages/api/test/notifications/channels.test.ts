@@ -68,13 +68,21 @@ describe('a notification', () => {
         expect(mails).toHaveLength(1);
     });
 
-    it('goes by e-mail and keeps the token when the push fails', async () => {
+    it('goes by e-mail when the push fails', async () => {
         expect((await deliverWithPushResult('failed')).mails).toHaveLength(1);
+    });
+
+    it('keeps the token when the push fails', async () => {
+        await deliverWithPushResult('failed');
         expect(await getPushToken()).not.toBeNull();
     });
 
-    it('goes by e-mail and deletes the token when the token is dead', async () => {
+    it('goes by e-mail when the token is invalid', async () => {
         expect((await deliverWithPushResult('token_invalid')).mails).toHaveLength(1);
+    });
+
+    it('deletes an invalid token', async () => {
+        await deliverWithPushResult('token_invalid');
         expect(await getPushToken()).toBeNull();
     });
 

@@ -64,13 +64,20 @@ describe('a notification of one event', () => {
         expect((await getOnlyPush(league.official)).body).toBe(`Referee, ${GAME_TEXT}.`);
     });
 
-    it('gives the old and new start and venue, and asks for a new answer', async () => {
+    it('gives the old and new start and venue', async () => {
         await putGame(league, await createSettledGame(), { starts_at: getTimeInHours(server, 74), venue_name: 'Oak Hill' }).expect(
             200
         );
         const { body } = await getOnlyPush(league.official);
         expect(body).toContain('Start changed from Wed, Mar 17, 12:00 PM to Wed, Mar 17, 2:00 PM.');
         expect(body).toContain('Venue changed from Riverside Park to Oak Hill.');
+    });
+
+    it('asks for a new answer when the game moved', async () => {
+        await putGame(league, await createSettledGame(), { starts_at: getTimeInHours(server, 74), venue_name: 'Oak Hill' }).expect(
+            200
+        );
+        const { body } = await getOnlyPush(league.official);
         expect(body).toContain('Please accept or decline.');
     });
 

@@ -69,7 +69,7 @@ describe('POST /games/:id/complete', () => {
         expect(await getOwedCents(league)).toBe(0);
     });
 
-    it('asks a ticked pending official to confirm, and pays once they accept', async () => {
+    it('notifies a ticked pending official to confirm, and again once they accept', async () => {
         const league = await createLeague(server);
         const game = await createPendingPastGame(league);
         await completeGame(league, game, [game.assignments[0].id]).expect(200);
@@ -79,6 +79,13 @@ describe('POST /games/:id/complete', () => {
             'confirmation_requested',
             'game_payable',
         ]);
+    });
+
+    it('pays a ticked pending official once they accept', async () => {
+        const league = await createLeague(server);
+        const game = await createPendingPastGame(league);
+        await completeGame(league, game, [game.assignments[0].id]).expect(200);
+        await league.official.api.post(`/assignments/${game.assignments[0].id}/accept`).expect(200);
         expect(await getOwedCents(league)).toBe(4500);
     });
 

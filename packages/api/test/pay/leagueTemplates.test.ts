@@ -101,7 +101,7 @@ describe('a template’s rate', () => {
         expect(await getOwedCents(league)).toBe(6000);
     });
 
-    it('leaves an accepted game alone', async () => {
+    it('does not change the snapshot of an accepted game', async () => {
         const league = await createLeague(server);
         await createWorkedGame(server, league);
         await createTemplate(league);

@@ -172,11 +172,17 @@ describe('PUT /stubs/:id', () => {
 });
 
 describe('DELETE /stubs/:id', () => {
-    it('deletes a draft and leaves its games owed', async () => {
+    it('deletes a draft', async () => {
         const league = await createLeague(server);
         const draft = await createDraft(league, [buildBaseLine(await createWorkedGame(server, league))]);
         await league.assigner.api.delete(`/stubs/${draft.id}`).expect(204);
         expect(await listDrafts(league)).toEqual([]);
+    });
+
+    it('leaves the games of the draft owed', async () => {
+        const league = await createLeague(server);
+        const draft = await createDraft(league, [buildBaseLine(await createWorkedGame(server, league))]);
+        await league.assigner.api.delete(`/stubs/${draft.id}`).expect(204);
         expect(await getOwedCents(league)).toBe(4500);
     });
 });

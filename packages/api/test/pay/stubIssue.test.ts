@@ -39,12 +39,18 @@ function renameOfficialAndRole(league: TestLeague) {
 }
 
 describe('POST /stubs/:id/issue', () => {
-    it('shows the official a net of 5000 and leaves nothing owed', async () => {
+    it('shows the official a net of 5000', async () => {
         const league = await createLeague(server);
         const game = await createWorkedGame(server, league);
         const stub = await createIssuedStub(league, [buildBaseLine(game), TRAVEL_LINE, DUES_LINE]);
         const { body } = await league.official.api.get(`/stubs/${stub.id}`).expect(200);
         expect(body).toMatchObject({ status: 'issued', net_cents: 5000, issued_at: server.clock.now().toISOString() });
+    });
+
+    it('leaves nothing owed', async () => {
+        const league = await createLeague(server);
+        const game = await createWorkedGame(server, league);
+        await createIssuedStub(league, [buildBaseLine(game), TRAVEL_LINE, DUES_LINE]);
         expect(await getOwedCents(league)).toBe(0);
     });
 

@@ -101,12 +101,16 @@ describe('rescheduling a canceled game', () => {
         return response.body;
     }
 
-    it('reopens the game and asks its crew again', async () => {
+    it('reopens the game with its crew pending', async () => {
         const rescheduled = await rescheduleGame(await createCanceledGame(server, league));
         expect(rescheduled).toMatchObject({
             status: 'scheduled',
             assignments: [{ status: 'pending', user_id: league.official.id }],
         });
+    });
+
+    it('notifies the crew of the new offer', async () => {
+        await rescheduleGame(await createCanceledGame(server, league));
         expect(await server.getQueuedEventTypes(league.official.id)).toEqual(['assigned', 'game_canceled', 'assigned']);
     });
 
@@ -129,11 +133,17 @@ describe('rescheduling a canceled game', () => {
 });
 
 describe('POST /games/cancel', () => {
-    it('cancels the listed games and sends each official one notification', async () => {
+    it('cancels the listed games', async () => {
         const first = await createAcceptedGame(server, league);
         const second = await createAcceptedGame(server, league, { starts_at: getTimeInHours(server, 75) });
         const { body } = await postBulkCancel({ game_ids: [first.id, second.id], fee_percent: 50 }).expect(200);
         expect(body).toEqual({ game_count: 2, official_count: 1, fee_total_cents: 4500 });
+    });
+
+    it('sends each official one notification', async () => {
+        const first = await createAcceptedGame(server, league);
+        const second = await createAcceptedGame(server, league, { starts_at: getTimeInHours(server, 75) });
+        await postBulkCancel({ game_ids: [first.id, second.id], fee_percent: 50 }).expect(200);
         const notifications = await server.getQueuedNotifications(league.official.id);
         expect(notifications.map(({ events }) => events.length)).toEqual([1, 1, 2]);
     });

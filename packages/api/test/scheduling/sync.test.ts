@@ -101,7 +101,7 @@ describe('the ETag of GET /sync', () => {
         expect(await getConditionalStatus(await getEtag())).toBe(304);
     });
 
-    it('stands for a payload that stays the same when a game passes', async () => {
+    it('identifies a payload that stays the same when a game ends', async () => {
         await createAcceptedGame(server, league);
         const before = await getSync(league.official);
         server.clock.advanceBy(5 * DAY_MS);

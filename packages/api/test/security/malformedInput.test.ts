@@ -32,7 +32,7 @@ function listInputPaths(operationId, request) {
 }
 
 /** An error may name the field itself, an element of it, or the union that contains it. */
-function namesField(errorBody, path) {
+function isFieldReported(errorBody, path) {
     const fieldName = `${path.replace(/^\w+\./, '')}.`;
     const reportedNames = errorBody.details?.fields?.map(({ field }) => `${field}.`) ?? [];
     return reportedNames.some((name) => name.startsWith(fieldName) || fieldName.startsWith(name));
@@ -46,7 +46,7 @@ async function expectFieldError(operationId, path, value) {
     const response = await sendWithValue(sharedFixture, operationId, path, value);
     const description = `${path} = ${JSON.stringify(value)} got ${response.text.slice(0, 300)}`;
     expect(response.status, description).toBe(400);
-    expect(namesField(response.body, path), description).toBe(true);
+    expect(isFieldReported(response.body, path), description).toBe(true);
 }
 
 describe.each(listOperationIds((route) => route.params || route.query || route.body))('%s', (operationId) => {

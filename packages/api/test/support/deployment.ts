@@ -11,7 +11,7 @@ import { TcpProxy } from './tcpProxy.js';
 import { setUpTestServer, type TestServer } from './testServer.js';
 
 /** Processes of the production entry, with TLS, SMTP, a push gateway and a proxy in front of PostgreSQL, all on loopback. */
-export class Deployment {
+class Deployment {
     certificate!: Certificate;
     smtp!: SmtpSink;
     gateway!: GatewayMock;

@@ -15,6 +15,7 @@ export type Certificate = Awaited<ReturnType<typeof createCertificate>>;
 /** Returns the port. */
 export async function listenOnLoopback(server: Server) {
     await once(server.listen(0, LOOPBACK), 'listening');
+    // address() returns a string only for a pipe.
     return (server.address() as AddressInfo).port;
 }
 

@@ -6,7 +6,7 @@ import { listenOnLoopback, LOOPBACK } from './loopback.js';
 const USERNAME = 'whistlebook';
 export const SMTP_PASSWORD = 'smtp-password-value';
 
-export interface ReceivedMail extends Email {
+interface ReceivedMail extends Email {
     recipients: string[];
     isEncrypted: boolean;
 }

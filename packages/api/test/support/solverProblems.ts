@@ -72,7 +72,7 @@ export const problemArbitrary = fc.record({
         .map((valuesList) => valuesList.map((values, index) => buildOfficial(USER_IDS[index], values))),
 });
 
-function intersects(first: Interval, second: Interval, marginMs = 0) {
+function hasOverlap(first: Interval, second: Interval, marginMs = 0) {
     return first.startMs < second.endMs + marginMs && second.startMs < first.endMs + marginMs;
 }
 
@@ -89,9 +89,9 @@ export function listViolations(official: Official, slots: Slot[]) {
             league: isExcluded(official.leagueKeys, slot.leagueKey),
             venue: isExcluded(official.venueKeys, slot.venueKey),
             declined: slot.declinedUserIds.includes(official.userId),
-            blocked: official.blocks.some((block) => intersects(block, slot)),
-            overlap: otherGames.some((game) => intersects(game, slot)),
-            travelTime: otherGames.some((game) => game.venueKey !== slot.venueKey && intersects(game, slot, 30 * MINUTE_MS)),
+            blocked: official.blocks.some((block) => hasOverlap(block, slot)),
+            overlap: otherGames.some((game) => hasOverlap(game, slot)),
+            travelTime: otherGames.some((game) => game.venueKey !== slot.venueKey && hasOverlap(game, slot, 30 * MINUTE_MS)),
             dailyLimit: sameDayGames.length + 1 > official.maxGamesPerDay,
         };
         return Object.keys(isViolatedByRule).filter((rule) => isViolatedByRule[rule]);

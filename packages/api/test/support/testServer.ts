@@ -13,9 +13,9 @@ import type { AppContext } from '../../src/context.js';
 import type { NotificationPayload } from '../../src/services/notifications/events.js';
 
 /** The day on which daylight saving starts in Los Angeles, at noon there. */
-export const DEFAULT_NOW = new Date('2027-03-14T19:00:00Z');
+const DEFAULT_NOW = new Date('2027-03-14T19:00:00Z');
 
-export class TestClock {
+class TestClock {
     private instant = DEFAULT_NOW;
 
     now() {

@@ -69,7 +69,7 @@ function findOfficialProblem(row: ResolvedRow, official: Official | undefined): 
 export function findOfficialProblems(rows: ResolvedRow[], officials: Official[]): RowProblem[] {
     const copies = officials.map((official) => ({ ...official, bookings: [...official.bookings] }));
     const officialsById = indexBy(copies, (official) => official.userId);
-    // Overriding rows go last, so that a warning between two rows falls on the one that overrides it.
+    // Overriding rows go last, so that a warning between two rows is attributed to the one that overrides it.
     const orderedRows = [...rows.filter((row) => !row.override_warnings), ...rows.filter((row) => row.override_warnings)];
 
     const problems: RowProblem[] = [];

@@ -4,7 +4,7 @@ import { groupBy } from '../../utils/collections.js';
 import { getDateRange, getLocalDate, type TimeRange } from '../../utils/time.js';
 import { type Interval, type Slot, toNameKey } from './eligibility.js';
 
-export type DayLookup = (instant: Date) => Interval;
+type DayLookup = (instant: Date) => Interval;
 
 interface GameFields {
     starts_at: Date;

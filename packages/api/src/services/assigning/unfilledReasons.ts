@@ -3,7 +3,7 @@ import type { UnfilledSlot } from '../../schemas/proposal.schema.js';
 import { findConflict, findMissingQualification, type Slot } from './eligibility.js';
 import type { Schedule } from './solver/plan.js';
 
-export type Explanation = Pick<UnfilledSlot, 'reason' | 'conflict_counts'>;
+type Explanation = Pick<UnfilledSlot, 'reason' | 'conflict_counts'>;
 
 /** Why nobody can take `slot`. `schedules` has one entry per official, and includes the proposed slots. */
 export function explainUnfilledSlot(slot: Slot, schedules: Pick<Schedule, 'official' | 'bookings'>[]): Explanation {

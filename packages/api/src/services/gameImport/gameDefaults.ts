@@ -7,7 +7,7 @@ import { getTextKey } from './gameTexts.js';
 
 const DEFAULT_DURATION_MIN = 90;
 
-/** What the organization and the import's options supply where a file is silent. Leagues are keyed by `getLeagueKey`. */
+/** What the organization and the import's options supply for values that a file omits. Leagues are keyed by `getLeagueKey`. */
 export interface GameDefaults {
     /** Applies to a row with no league, and to a league with no template. */
     fallback: TemplateDefaults;

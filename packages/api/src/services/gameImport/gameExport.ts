@@ -3,12 +3,12 @@ import type { AssignmentStatus, GameStatus } from '../../db/schema.generated.js'
 import type { GameExportQuery } from '../../schemas/gameImport.schema.js';
 import { createCsv, type CsvCell } from '../../utils/csv.js';
 import { mapInChunks } from '../../utils/eventLoop.js';
-import { addDays, getLocalDate, getStartOfDay, memoizeByInstant, toZonedTime } from '../../utils/time.js';
+import { addDays, getStartOfDay, memoizeByInstant, toZonedTime } from '../../utils/time.js';
 import type { Member } from '../access.service.js';
 import { loadOfficials } from '../games/officials.js';
 import { loadGamesWhere, type SlotRow, type StoredGame } from '../games/storedGame.js';
 
-const GAME_HEADER = [
+export const GAME_HEADER = [
     'Game Number',
     'Date',
     'Start Time',
@@ -87,40 +87,4 @@ export async function exportGames(context: AppContext, caller: Member, query: Ga
         return header.map((_, index) => cells[index] ?? null);
     });
     return createCsv(header, rows);
-}
-
-/** A file for an assigner to fill in, with its dates in the coming week. */
-export function createExampleSchedule(now: Date): string {
-    const date = addDays(getLocalDate(now, 'UTC'), 7);
-    const header = GAME_HEADER.filter((name) => name !== 'Timezone');
-    return createCsv(header, [
-        [
-            '101',
-            date,
-            '9:00 AM',
-            60,
-            'U10 Girls',
-            'Otters',
-            'Comets',
-            'Riverside Park',
-            'Field 1',
-            '1200 River Rd',
-            'Scheduled',
-            '',
-        ],
-        [
-            '102',
-            date,
-            '1:30 PM',
-            90,
-            'U14 Boys',
-            'Falcons',
-            'Rovers',
-            'Riverside Park',
-            'Field 2',
-            '1200 River Rd',
-            'Scheduled',
-            '',
-        ],
-    ]);
 }

@@ -1,21 +1,10 @@
 import { z } from 'zod';
-import { gameFieldsSchema } from '../../schemas/game.schema.js';
+import { gameFieldsSchema, TEXT_FIELDS } from '../../schemas/game.schema.js';
 import { cleanCellText } from '../tables/cellText.js';
 import { getCell } from '../tables/columns.js';
 import type { TableRow } from '../tables/table.js';
 import type { GameColumns } from './gameColumns.js';
 import { InvalidRowError } from './invalidRowError.js';
-
-export const TEXT_FIELDS = [
-    'venue_name',
-    'playing_field_name',
-    'venue_address',
-    'league_event',
-    'home_team',
-    'away_team',
-    'game_number',
-    'notes',
-] as const;
 
 export type TextField = (typeof TEXT_FIELDS)[number];
 
@@ -30,7 +19,7 @@ const LABEL_BY_FIELD: Record<TextField, string> = {
     notes: 'note',
 };
 
-/** Assigners fill these in themselves, so a blank cell leaves the stored value alone. */
+/** Assigners fill these in themselves, so a blank cell keeps the stored value. */
 const FIELDS_KEPT_WHEN_BLANK: TextField[] = ['venue_address', 'league_event', 'game_number', 'notes'];
 const PLACEHOLDER_NUMBER = /^(#?n\/?a|tb[ad]|nan|null|none|0|[-–?]+)$/i;
 

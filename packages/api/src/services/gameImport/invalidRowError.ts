@@ -1,2 +1,2 @@
-/** Makes one row invalid and leaves the others alone. The message is the reason that the assigner sees. */
+/** Makes one row invalid without affecting the others. The message is the reason that the assigner sees. */
 export class InvalidRowError extends Error {}

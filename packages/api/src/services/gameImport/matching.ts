@@ -1,10 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
+import { TEXT_FIELDS } from '../../schemas/game.schema.js';
 import { groupBy } from '../../utils/collections.js';
 import { mapInChunks } from '../../utils/eventLoop.js';
 import { DAY_MS, MINUTE_MS } from '../../utils/time.js';
 import type { StoredGame } from '../games/storedGame.js';
 import type { GameColumns } from './gameColumns.js';
-import { type GameTexts, getTextKey, TEXT_FIELDS, type TextField } from './gameTexts.js';
+import { type GameTexts, getTextKey, type TextField } from './gameTexts.js';
 import type { ScheduleRow } from './scheduleRows.js';
 
 /** Leagues reuse game numbers each season, so a game farther than this from a row's date is another game. */
@@ -34,7 +35,7 @@ export function toEpochMinute(instant: Date): number {
     return Math.floor(instant.getTime() / MINUTE_MS);
 }
 
-/** The instant around which a row looks for its game. */
+/** The center of the row's match window. */
 export function getRowTime(row: ScheduleRow, now: Date): Date {
     if (row.kind === 'game') return row.startsAt;
     return row.startsAt ?? (row.date ? new Date(row.date) : now);
@@ -131,7 +132,7 @@ class Matcher {
     }
 }
 
-/** Pairs rows with stored games, one to one, from the surest evidence to the weakest. */
+/** Pairs rows with stored games, one to one, from the most specific key to the least. */
 export async function matchRows(
     rows: ScheduleRow[],
     games: StoredGame[],
@@ -139,7 +140,7 @@ export async function matchRows(
     now: Date
 ): Promise<Map<ScheduleRow, StoredGame>> {
     const fields = TEXT_FIELDS.filter((field) => columns[field] !== null);
-    // A file can list a game as postponed and again at its new time. The game then moves, so ordinary rows choose first.
+    // A file can list a game as postponed and again at its new time. The game then moves, so ordinary rows are matched first.
     const orderedRows = [...rows.filter((row) => row.kind === 'game'), ...rows.filter((row) => row.kind === 'canceled')];
     const rowEntries = await mapInChunks(orderedRows, (row) => ({
         source: row,

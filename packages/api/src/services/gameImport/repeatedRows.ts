@@ -1,5 +1,6 @@
+import { TEXT_FIELDS } from '../../schemas/game.schema.js';
 import type { RejectedRow } from '../tables/outcomes.js';
-import { getTextKey, TEXT_FIELDS } from './gameTexts.js';
+import { getTextKey } from './gameTexts.js';
 import { MATCH_WINDOW_MS } from './matching.js';
 import type { GameRow } from './scheduleRows.js';
 
@@ -15,7 +16,7 @@ function getIdentityKey(row: GameRow): string | null {
     return home_team || away_team || playing_field_name ? getContentKey(row) : null;
 }
 
-/** Keeps a file from creating a game that another of its rows already stands for. */
+/** Keeps a file from creating a game that another of its rows already describes. */
 export class RepeatedRowFinder {
     private readonly rowsByKey = new Map<string | null, GameRow[]>();
 

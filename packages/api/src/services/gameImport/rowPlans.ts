@@ -1,3 +1,4 @@
+import { TEXT_FIELDS } from '../../schemas/game.schema.js';
 import type { ImportOutcome } from '../../schemas/import.schema.js';
 import type { GamePlan } from '../games/gamePlan.js';
 import { planCancellation, planGameUpdate, planNewGame } from '../games/planGame.js';
@@ -5,7 +6,7 @@ import type { ScheduleScope } from '../games/scope.js';
 import type { GameFields, StoredGame } from '../games/storedGame.js';
 import { getExcerpt } from '../tables/cellText.js';
 import { type GameDefaults, getLeagueKey, getVenueAddress } from './gameDefaults.js';
-import { getTextKey, TEXT_FIELDS } from './gameTexts.js';
+import { getTextKey } from './gameTexts.js';
 import { toEpochMinute } from './matching.js';
 import type { CanceledRow, GameRow } from './scheduleRows.js';
 

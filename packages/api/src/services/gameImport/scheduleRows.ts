@@ -41,7 +41,7 @@ export interface CanceledRow extends RowBase {
 
 export type ScheduleRow = GameRow | CanceledRow;
 
-export interface RowReader {
+interface RowReader {
     header: TableRow;
     columns: GameColumns;
     resolver: StartResolver;

@@ -18,11 +18,11 @@ const searchText = sql<string>`lower(concat_ws(
 ))`;
 
 /** Every word must occur, in any of the searched columns. */
-function matchesSearch(search: string): RawBuilder<boolean>[] {
+function createSearchConditions(search: string): RawBuilder<boolean>[] {
     return search.split(/\s+/).map((word) => sql<boolean>`strpos(${searchText}, lower(${word})) > 0`);
 }
 
-function matchesFlag(condition: RawBuilder<boolean>, expected: boolean): RawBuilder<boolean> {
+function createFlagCondition(condition: RawBuilder<boolean>, expected: boolean): RawBuilder<boolean> {
     return expected ? condition : sql<boolean>`NOT ${condition}`;
 }
 
@@ -30,12 +30,12 @@ function createConditions({ organization: { timezone }, now }: ScheduleScope, fi
     const conditions: Expression<SqlBool>[] = [];
     if (filter.start_date) conditions.push(sql`games.starts_at >= ${getStartOfDay(filter.start_date, timezone)}`);
     if (filter.end_date) conditions.push(sql`games.starts_at < ${getStartOfDay(addDays(filter.end_date, 1), timezone)}`);
-    if (filter.search) conditions.push(...matchesSearch(filter.search));
+    if (filter.search) conditions.push(...createSearchConditions(filter.search));
     if (filter.league_event) conditions.push(isInLeague(filter.league_event));
     if (filter.venue_name !== undefined) conditions.push(isAtVenue(filter.venue_name));
     if (filter.status) conditions.push(sql`games.status = ${filter.status}`);
-    if (filter.has_open_slots !== undefined) conditions.push(matchesFlag(hasOpenSlots, filter.has_open_slots));
-    if (filter.needs_completion !== undefined) conditions.push(matchesFlag(needsCompletion(now), filter.needs_completion));
+    if (filter.has_open_slots !== undefined) conditions.push(createFlagCondition(hasOpenSlots, filter.has_open_slots));
+    if (filter.needs_completion !== undefined) conditions.push(createFlagCondition(needsCompletion(now), filter.needs_completion));
     return conditions;
 }
 

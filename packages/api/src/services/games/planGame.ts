@@ -11,14 +11,14 @@ import { GAME_FIELD_NAMES, type GameFields, type SlotRow, type StoredGame } from
 
 type RequiredFieldName = 'starts_at' | 'duration_min' | 'venue_name' | 'venue_address' | 'league_event';
 
-export interface NewGame extends Pick<GameFields, RequiredFieldName>, Partial<Omit<GameFields, RequiredFieldName>> {
+interface NewGame extends Pick<GameFields, RequiredFieldName>, Partial<Omit<GameFields, RequiredFieldName>> {
     id?: string;
     org_id: string;
     slots: SlotInput[];
 }
 
 /** Whatever is undefined stays as it is. */
-export interface GameUpdate extends Partial<GameFields> {
+interface GameUpdate extends Partial<GameFields> {
     slots?: SlotInput[];
     /** Whether a new start or venue returns accepted slots to pending. The default is true. */
     reconfirm?: boolean;
@@ -37,7 +37,7 @@ function createOfferEvents(game: StoredGame, row: SlotRow): PlannedEvent[] {
     return row.worked ? createRowEvents(row, 'confirmation_requested') : [];
 }
 
-/** An official who only moves to another slot hears of the new slot alone. */
+/** An official who only moves to another slot is notified of the new slot only. */
 function createCrewEvents(stored: StoredGame, { rows, retiredRows, offeredIds }: PlannedCrew): PlannedEvent[] {
     const offeredRows = rows.filter((row) => offeredIds.has(row.id));
     const unassignedRows = retiredRows

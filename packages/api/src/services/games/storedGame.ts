@@ -3,6 +3,7 @@ import type { Database } from '../../config/database.js';
 import { anyOf } from '../../db/operators.js';
 import type { Assignments, DB, Games } from '../../db/schema.generated.js';
 import { createNotFoundError } from '../../errors.js';
+import { TEXT_FIELDS } from '../../schemas/game.schema.js';
 import { groupBy } from '../../utils/collections.js';
 
 /** The columns of an assignment that the engine writes. The others are copies of the game's, or generated. */
@@ -27,18 +28,7 @@ export const SLOT_COLUMNS = [
 ] as const;
 
 /** The columns of a game that an assigner edits. */
-export const GAME_FIELD_NAMES = [
-    'starts_at',
-    'duration_min',
-    'venue_name',
-    'venue_address',
-    'playing_field_name',
-    'league_event',
-    'home_team',
-    'away_team',
-    'game_number',
-    'notes',
-] as const;
+export const GAME_FIELD_NAMES = ['starts_at', 'duration_min', ...TEXT_FIELDS] as const;
 
 export type SlotRow = Pick<Selectable<Assignments>, (typeof SLOT_COLUMNS)[number]>;
 export type GameFields = Pick<Selectable<Games>, (typeof GAME_FIELD_NAMES)[number]>;

@@ -4,7 +4,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../config/database.js';
 import type { AppContext } from '../../context.js';
 import { anyOf } from '../../db/operators.js';
-import { ApiError, createFieldError, createNotFoundError } from '../../errors.js';
+import { createFieldError, createNameTakenError, createNotFoundError } from '../../errors.js';
 import type { CreateResult } from '../../routes/defineRoute.js';
 import type {
     CreateLeagueTemplateRequest,
@@ -60,16 +60,15 @@ async function requireActiveRoles({ db, organization }: OrganizationWrite, conte
 }
 
 async function requireUnusedName({ db, organization }: OrganizationWrite, templateId: string, name: string): Promise<void> {
-    const namesake = await db
+    const duplicate = await db
         .selectFrom('league_templates')
         .select('name')
         .where('org_id', '=', organization.id)
         .where(sql`lower(name)`, '=', sql`lower(${name})`)
         .where('id', '<>', templateId)
         .executeTakeFirst();
-    if (!namesake) return;
-    const message = `There is already a template for ${namesake.name}.`;
-    throw new ApiError('name_taken', message, { fields: [{ field: 'name', message }] });
+    if (!duplicate) return;
+    throw createNameTakenError(`There is already a template for ${duplicate.name}.`);
 }
 
 /** Inserts or overwrites the template. Throws `not_found` if `id` belongs to another organization. */

@@ -22,7 +22,7 @@ export type MailBlock =
     | { type: 'amounts'; rows: AmountRow[] };
 
 /** Every string is plain text; the layout escapes it. */
-export interface MailContent {
+interface MailContent {
     subject: string;
     heading: string;
     blocks: MailBlock[];

@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer';
 import type { Mailer } from '../../context.js';
 
-// A sign-in request waits for its mail, and the app gives up after 15 s.
+// A sign-in request waits for its mail, and the app times out after 15 s.
 const CONNECT_TIMEOUT_MS = 5000;
 const RESPONSE_TIMEOUT_MS = 10_000;
 

@@ -36,14 +36,14 @@ export async function endMembership(write: OrganizationWrite, membership: Member
     return { ...membership, status: 'revoked' };
 }
 
-async function refuseLastAssigner(db: Database, membership: Membership): Promise<void> {
+async function requireOtherAssigner(db: Database, membership: Membership): Promise<void> {
     if (!(await isLastAssigner(db, membership))) return;
     throw new ApiError('last_assigner', 'An organization needs at least one assigner. Appoint another one first.', {
         org_id: membership.org_id,
     });
 }
 
-async function refuseImminentGame({ db, now }: OrganizationWrite, membership: Membership): Promise<void> {
+async function requireNoImminentGame({ db, now }: OrganizationWrite, membership: Membership): Promise<void> {
     if (membership.role !== 'official') return;
     const assignment = await db
         .selectFrom('assignments')
@@ -64,15 +64,15 @@ async function refuseImminentGame({ db, now }: OrganizationWrite, membership: Me
 export function revokeMembership(context: AppContext, caller: Member, membershipId: string): Promise<Membership> {
     return writeAsMember(context, caller, async (write) => {
         const membership = await getMembership(write.db, membershipId);
-        await refuseLastAssigner(write.db, membership);
+        await requireOtherAssigner(write.db, membership);
         return endMembership(write, membership);
     });
 }
 
 export function leaveMembership(context: AppContext, userId: string, membershipId: string): Promise<Membership> {
     return writeToOwnMembership(context, userId, membershipId, async (write, membership) => {
-        await refuseLastAssigner(write.db, membership);
-        await refuseImminentGame(write, membership);
+        await requireOtherAssigner(write.db, membership);
+        await requireNoImminentGame(write, membership);
         return endMembership(write, membership);
     });
 }

@@ -28,3 +28,28 @@ export function selectOwnMemberships(db: Database, userId: string): SelectQueryB
     const email = db.selectFrom('users as owner').select('owner.email').where('owner.id', '=', userId);
     return selectMemberships(db).where('memberships.invited_email', '=', email);
 }
+
+export interface Assigner {
+    id: string;
+    email: string | null;
+}
+
+export function loadActiveAssigners(db: Database, orgId: string): Promise<Assigner[]> {
+    return db
+        .selectFrom('memberships')
+        .innerJoin('users', 'users.id', 'memberships.user_id')
+        .select(['users.id', 'users.email'])
+        .where('memberships.org_id', '=', orgId)
+        .where('memberships.role', '=', 'assigner')
+        .where('memberships.status', '=', 'active')
+        .orderBy('users.email')
+        .execute();
+}
+
+/** Selects the ids of the organizations in which the user is an active official. */
+export function selectOfficialOrgIds(db: Database, userId: string): SelectQueryBuilder<DB, 'memberships', { org_id: string }> {
+    return db
+        .selectFrom('memberships')
+        .select('org_id')
+        .where((eb) => eb.and({ user_id: userId, role: 'official', status: 'active' }));
+}

@@ -1,11 +1,11 @@
-import { formatDateTime, formatVenue } from '../../utils/format.js';
+import { formatDateTime, formatTeams, formatVenue } from '../../utils/format.js';
 import type { GameSnapshot } from './events.js';
 import type { Game } from './state.js';
 
 /** "U16 Boys (Hawks vs Rovers)" */
 function formatGameName(game: Game): string {
     const league = game.league_event || 'Game';
-    const teams = [game.home_team, game.away_team].filter(Boolean).join(' vs ');
+    const teams = formatTeams(game);
     return teams ? `${league} (${teams})` : league;
 }
 

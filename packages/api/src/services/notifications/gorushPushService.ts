@@ -6,7 +6,7 @@ const IOS_BUNDLE_ID = 'com.whistlebook.app';
 const ANDROID_CHANNEL_ID = 'default';
 const DEFAULT_TIMEOUT_MS = 10_000;
 // BadDeviceToken is left out: it also results from a gateway that uses the wrong APNs environment.
-const DEAD_TOKEN_ERROR =
+const INVALID_TOKEN_ERROR =
     /Unregistered|ExpiredToken|NotRegistered|registration-token-not-registered|Requested entity was not found/i;
 
 const gatewayResponseSchema = z.object({
@@ -25,7 +25,7 @@ function createGatewayNotification({ token, platform }: PushRecipient, { title, 
 /** The gateway answers 200 even when delivery fails, and leaves a disabled platform out of `counts`. */
 function getPushResult({ counts, logs }: z.output<typeof gatewayResponseSchema>): PushResult {
     const failure = logs?.find((entry) => entry.type === 'failed-push');
-    if (failure) return DEAD_TOKEN_ERROR.test(failure.error) ? 'token_invalid' : 'failed';
+    if (failure) return INVALID_TOKEN_ERROR.test(failure.error) ? 'token_invalid' : 'failed';
     return counts > 0 ? 'delivered' : 'failed';
 }
 

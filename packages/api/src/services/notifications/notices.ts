@@ -44,7 +44,7 @@ function describeAssignmentEvent(state: NotificationState, event: AssignmentEven
         }
         case 'assignment_declined': {
             const reason = assignment.decline_reason && `Reason: “${assignment.decline_reason}”`;
-            const body = joinSentences(`${assignment.official_name ?? 'An official'} declined ${slot}`, reason);
+            const body = joinSentences(`${assignment.official_name} declined ${slot}`, reason);
             return { title: 'Assignment declined', body };
         }
         case 'confirmation_requested':

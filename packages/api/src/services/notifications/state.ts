@@ -1,25 +1,24 @@
 import type { Selectable } from 'kysely';
 import type { Database } from '../../config/database.js';
 import { anyOf } from '../../db/operators.js';
-import type { Assignments, Games, PayLines, PayStubs } from '../../db/schema.generated.js';
+import type { Assignments, Games, PayStubs } from '../../db/schema.generated.js';
+import type { PayLine } from '../../schemas/stub.schema.js';
 import { groupBy, indexBy } from '../../utils/collections.js';
 import type { Organization } from '../access.service.js';
+import { nameForAssigner } from '../games/officials.js';
+import { type Assigner, loadActiveAssigners } from '../members/membershipQueries.js';
+import { attachLines } from '../pay/stubStore.js';
 import type { NotificationPayload } from './events.js';
 
 export type Game = Selectable<Games>;
 
 export interface Assignment extends Selectable<Assignments> {
     role_name: string;
-    official_name: string | null;
+    official_name: string;
 }
 
 export interface Stub extends Selectable<PayStubs> {
-    lines: Selectable<PayLines>[];
-}
-
-export interface Assigner {
-    id: string;
-    email: string | null;
+    lines: PayLine[];
 }
 
 /** The current rows to which the events of one job refer. */
@@ -47,7 +46,7 @@ function loadAssignments(db: Database, gameIds: Iterable<string>): Promise<Assig
         .innerJoin('officiating_roles', 'officiating_roles.id', 'assignments.officiating_role_id')
         .leftJoin('users', 'users.id', 'assignments.user_id')
         .selectAll('assignments')
-        .select((eb) => ['officiating_roles.name as role_name', eb.fn.coalesce('display_name', 'email').as('official_name')])
+        .select(['officiating_roles.name as role_name', nameForAssigner.as('official_name')])
         .where('assignments.game_id', '=', anyOf(gameIds))
         .orderBy('assignments.slot_index')
         .execute();
@@ -57,26 +56,7 @@ async function loadStubs(db: Database, { events }: NotificationPayload): Promise
     const stubIds = events.flatMap((event) => ('stub_id' in event ? event.stub_id : []));
     if (stubIds.length === 0) return [];
     const stubs = await db.selectFrom('pay_stubs').selectAll().where('id', '=', anyOf(stubIds)).execute();
-    const lines = await db
-        .selectFrom('pay_lines')
-        .selectAll()
-        .where('stub_id', '=', anyOf(stubIds))
-        .orderBy('line_index')
-        .execute();
-    const linesByStubId = groupBy(lines, (line) => line.stub_id);
-    return stubs.map((stub) => ({ ...stub, lines: linesByStubId.get(stub.id) ?? [] }));
-}
-
-function loadAssigners(db: Database, orgId: string): Promise<Assigner[]> {
-    return db
-        .selectFrom('memberships')
-        .innerJoin('users', 'users.id', 'memberships.user_id')
-        .select(['users.id', 'users.email'])
-        .where('memberships.org_id', '=', orgId)
-        .where('memberships.role', '=', 'assigner')
-        .where('memberships.status', '=', 'active')
-        .orderBy('users.email')
-        .execute();
+    return attachLines(db, stubs);
 }
 
 export async function loadNotificationState(db: Database, payload: NotificationPayload, now: Date): Promise<NotificationState> {
@@ -86,7 +66,7 @@ export async function loadNotificationState(db: Database, payload: NotificationP
         now,
         recipientId: payload.user_id,
         organization: await db.selectFrom('organizations').selectAll().where('id', '=', payload.org_id).executeTakeFirstOrThrow(),
-        assigners: await loadAssigners(db, payload.org_id),
+        assigners: await loadActiveAssigners(db, payload.org_id),
         gameById,
         assignmentById: indexBy(assignments, (assignment) => assignment.id),
         assignmentsByGameId: groupBy(assignments, (assignment) => assignment.game_id),

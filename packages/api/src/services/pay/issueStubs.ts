@@ -14,7 +14,7 @@ export interface IssueRequest {
     version?: number;
 }
 
-export interface IssueRejection {
+interface IssueRejection {
     stubId: string;
     officialName: string | null;
     error: ApiError;
@@ -28,7 +28,7 @@ function hasOutdatedDetails(draft: PayStubDetail, earnings: Map<string, Earning>
 }
 
 /** Marks the draft's earnings as paid, so that a later draft of the same request cannot pay them again. */
-function claimEarnings(draft: PayStubDetail, earnings: Map<string, Earning>): void {
+function markEarningsPaid(draft: PayStubDetail, earnings: Map<string, Earning>): void {
     for (const { assignment_id } of draft.lines) {
         const earning = assignment_id ? earnings.get(assignment_id) : undefined;
         if (earning) earning.paid_stub_id = draft.id;
@@ -89,7 +89,7 @@ export async function issueStubs(write: OrganizationWrite, requests: IssueReques
         if (error) {
             rejections.push({ stubId: request.id, officialName: stub?.official_name ?? null, error });
         } else if (stub) {
-            claimEarnings(stub, earnings);
+            markEarningsPaid(stub, earnings);
             validDrafts.push(stub);
         }
     }

@@ -4,6 +4,7 @@ import type { DB } from '../../db/schema.generated.js';
 import { instantSortKeySchema } from '../../schemas/common.schema.js';
 import type { OwnStubListQuery, PayStub, StubListQuery } from '../../schemas/stub.schema.js';
 import { createPage, type Page, parseCursor } from '../../utils/pagination.js';
+import { selectOfficialOrgIds } from '../members/membershipQueries.js';
 import { matchesPayee } from './payees.js';
 
 type StubQuery = SelectQueryBuilder<DB, 'pay_stubs', object>;
@@ -45,15 +46,11 @@ export async function listOwnStubs(
     userId: string,
     { org_id, issued_before, ...page }: OwnStubListQuery
 ): Promise<Page<PayStub>> {
-    const activeOrgIds = db
-        .selectFrom('memberships')
-        .select('org_id')
-        .where((eb) => eb.and({ user_id: userId, role: 'official', status: 'active' }));
     let query = db
         .selectFrom('pay_stubs')
         .where('user_id', '=', userId)
         .where('status', '=', 'issued')
-        .where('org_id', 'in', activeOrgIds);
+        .where('org_id', 'in', selectOfficialOrgIds(db, userId));
     if (org_id) query = query.where('org_id', '=', org_id);
     if (issued_before) query = query.where('issued_at', '<', issued_before);
     return getNewestFirstPage(query, 'issued_at', page);

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../config/database.js';
 import { anyOf } from '../../db/operators.js';
 import { createNotFoundError } from '../../errors.js';
-import type { LineContent, PayStub, PayStubDetail } from '../../schemas/stub.schema.js';
+import type { LineContent, PayLine, PayStub, PayStubDetail } from '../../schemas/stub.schema.js';
 import { groupBy } from '../../utils/collections.js';
 import { nameForAssigner } from '../games/officials.js';
 import type { OrganizationWrite } from '../write/organizationWrite.js';
@@ -13,7 +13,7 @@ export interface Draft extends StubContent {
     user_id: string;
 }
 
-export async function attachLines(db: Database, stubs: PayStub[]): Promise<PayStubDetail[]> {
+export async function attachLines<Stub extends PayStub>(db: Database, stubs: Stub[]): Promise<(Stub & { lines: PayLine[] })[]> {
     if (stubs.length === 0) return [];
     const lines = await db
         .selectFrom('pay_lines')

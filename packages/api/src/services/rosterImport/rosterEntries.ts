@@ -59,8 +59,8 @@ export function readPastedEntries(text: string): RosterEntry[] {
     return contacts.map((contact, index) => ({ ...contact, rowNumber: index + 1 }));
 }
 
-/** A bare list of people has no header: what was taken for one is its first person. */
-function restoreFirstPerson(table: Table): Table {
+/** A detected header that holds an address is the first data row of a file without a header. */
+function convertHeaderToDataRow(table: Table): Table {
     if (!table.header.cells.some((cell) => cell.includes('@'))) return table;
     return { ...table, header: { rowNumber: 0, cells: [] }, rows: [table.header, ...table.rows] };
 }
@@ -75,7 +75,7 @@ export async function readRosterFile(
     file: Buffer,
     options: RosterImportOptions
 ): Promise<{ entries: RosterEntry[]; reading: RosterImportReading }> {
-    const table = restoreFirstPerson(await readTable(file, countRosterHeaders, options.header_row_number));
+    const table = convertHeaderToDataRow(await readTable(file, countRosterHeaders, options.header_row_number));
     if (table.rows.length === 0) throw createUnreadableError('no_rows');
 
     const headers = describeHeaders(table);

@@ -5,7 +5,7 @@ import type { HeaderCounter, Sheet, Table, TableRow } from './table.js';
 import { readXlsxSheets } from './xlsxReader.js';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
-// One match can be chance, such as "Date:" in a title row.
+// A single match can be a false positive, such as "Date:" in a title row.
 const MIN_KNOWN_HEADER_COUNT = 2;
 
 function findKnownHeader({ rows }: Sheet, countHeaders: HeaderCounter): TableRow | undefined {
@@ -13,7 +13,7 @@ function findKnownHeader({ rows }: Sheet, countHeaders: HeaderCounter): TableRow
     return rows[counts.indexOf(Math.max(MIN_KNOWN_HEADER_COUNT, ...counts))];
 }
 
-/** For headers in other words or languages: the first row that is over half as full as the fullest, which passes titles by. */
+/** For headers in other words or languages: the first row that is over half as full as the fullest, which skips title rows. */
 function findFirstWideRow({ rows }: Sheet): TableRow | undefined {
     const counts = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row) => row.cells.filter(Boolean).length);
     const maxCount = Math.max(...counts);

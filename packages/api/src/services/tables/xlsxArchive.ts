@@ -10,7 +10,7 @@ const MAX_CELL_COUNT = 10_000_000;
 const CHUNK_BYTES = 256 * 1024;
 const XML_ENTRY_NAME = /\.(xml|rels)$/;
 
-/** Counts the bytes that really come out, since the sizes that a zip file declares can be false. */
+/** Counts the decompressed bytes, since the sizes that a zip file declares can be false. */
 async function unpackXmlEntries(file: Buffer): Promise<Map<string, Buffer>> {
     const archive = await yauzl.fromBufferPromise(file, { validateEntrySizes: false });
     if (archive.entryCount > MAX_ENTRY_COUNT) throw createLimitError('sheet_size');

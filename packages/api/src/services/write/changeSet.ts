@@ -4,7 +4,7 @@ import { enqueueJobs } from '../../jobs/queue.js';
 import { publishChange } from '../../websocket/channel.js';
 import type { NotificationEvent } from '../notifications/events.js';
 
-/** Collects who must hear of one write to one organization. Its assigners always get the socket event. */
+/** Collects the recipients of one write to one organization. Its assigners always get the socket event. */
 export class ChangeSet {
     private readonly eventsByUserId = new Map<string, NotificationEvent[]>();
     private readonly userIds = new Set<string>();

@@ -1,6 +1,6 @@
 import type { Database } from '../../config/database.js';
 import type { AppContext } from '../../context.js';
-import { ApiError } from '../../errors.js';
+import { createUnauthenticatedError } from '../../errors.js';
 import { selectOwnMemberships } from '../members/membershipQueries.js';
 import { type OrganizationWrite, type Transaction, writeToOrganizations } from './organizationWrite.js';
 
@@ -14,7 +14,7 @@ interface UserScope {
 export async function lockAccount({ db, lockUsers }: Transaction, userId: string): Promise<string> {
     await lockUsers([userId]);
     const { email } = await db.selectFrom('users').select('email').where('id', '=', userId).executeTakeFirstOrThrow();
-    if (email === null) throw new ApiError('unauthenticated', 'Please sign in again.');
+    if (email === null) throw createUnauthenticatedError();
     return email;
 }
 

@@ -1,4 +1,4 @@
-import { assignSlot, canDisplace, type Schedule, type SlotNode, type Steps, unassignSlot } from './plan.js';
+import { assignSlot, canDisplace, type SlotNode, type Steps, unassignSlot } from './plan.js';
 import { findPreferredSchedule } from './preferences.js';
 
 // The search is bounded by work and not by time, so that the same input always gives the same proposal.
@@ -38,9 +38,9 @@ function fillByDisplacement(node: SlotNode): SlotNode | undefined {
 }
 
 /**
- * Fills open slots along augmenting paths: an open slot takes the place of a proposed one, which then looks for another
- * official, until one is free. As in push-relabel matching, a slot's distance rises each time it finds nobody free,
- * which steers later paths away from dead ends. No step lowers the number of filled slots.
+ * Fills open slots along augmenting paths: an open slot displaces a proposed one, which is then retried with another
+ * official, until one is free. As in push-relabel matching, a slot's distance rises each time it has no free candidate,
+ * so that later paths avoid it. No step lowers the number of filled slots.
  */
 export function* fillByAugmentingPaths(nodes: SlotNode[]): Steps {
     const queue = nodes.filter((node) => !node.assignee && node.candidates.length > 0);

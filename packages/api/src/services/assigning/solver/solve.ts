@@ -5,7 +5,7 @@ import { assignToPreferred, improvePreferences } from './preferences.js';
 import { promoteToEarlierSlots } from './promotion.js';
 
 /** The proposed official of each filled slot. */
-export type Solution = Map<Slot, Official>;
+type Solution = Map<Slot, Official>;
 
 /**
  * Fills as many slots as it can, then prefers each crew's first slots, one venue a day and an even load.

@@ -51,7 +51,7 @@ function swapWithinVenue(node: SlotNode, venueNodes: SlotNode[]): void {
     }
 }
 
-/** Reduces changes of venue among officials who have no room for another game. Loads stay as they are. */
+/** Reduces changes of venue among officials who have no capacity for another game. Loads stay as they are. */
 export function* swapToSameVenue(nodes: SlotNode[]): Steps {
     for (const venueNodes of groupBy(nodes, ({ slot }) => `${slot.day.startMs} ${slot.venueKey}`).values()) {
         for (const node of venueNodes) {

@@ -1,4 +1,3 @@
-import type { Database } from '../../config/database.js';
 import type { AppContext } from '../../context.js';
 import { anyOf } from '../../db/operators.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
@@ -11,37 +10,12 @@ import type {
 import { indexBy } from '../../utils/collections.js';
 import { formatDateTime, formatMoney } from '../../utils/format.js';
 import { type Organization, requireMembership } from '../access.service.js';
-import { type OrganizationWrite, writeAsMember, writeToOrganizations } from '../write/organizationWrite.js';
+import { type OrganizationWrite, writeToOrganizations } from '../write/organizationWrite.js';
 import { acceptRows } from './acceptRows.js';
 import { type AssignmentView, loadAssignmentsWhere } from './assignmentView.js';
+import { answerAssignment, createClosedError, findOrgIds } from './ownAssignment.js';
 
 type AcceptanceRequest = AcceptAssignmentsRequest['assignments'][number];
-
-/** The ids of the organizations to which the user's rows among `assignmentIds` belong. */
-async function findOrgIds(db: Database, userId: string, assignmentIds: string[]): Promise<string[]> {
-    const rows = await db
-        .selectFrom('assignments')
-        .select('org_id')
-        .distinct()
-        .where('id', '=', anyOf(assignmentIds))
-        .where('user_id', '=', userId)
-        .execute();
-    return rows.map((row) => row.org_id);
-}
-
-async function loadAssignment(db: Database, assignmentId: string): Promise<AssignmentView> {
-    const [assignment] = await loadAssignmentsWhere(db, (eb) => eb('assignments.id', '=', assignmentId));
-    if (!assignment) throw createNotFoundError();
-    return assignment;
-}
-
-function createClosedError({ status, removal_reason }: Assignment): ApiError {
-    const createError = (message: string): ApiError => new ApiError('assignment_closed', message, { status, removal_reason });
-    if (removal_reason === 'game_canceled') return createError('This game was canceled.');
-    if (status === 'removed') return createError('You are no longer assigned to this game.');
-    if (status === 'declined') return createError('You declined this game. Ask your assigner to offer it again.');
-    return createError('This game is complete and can no longer be answered.');
-}
 
 function describeChanges(current: AssignmentView, displayed: DisplayedValues, organization: Organization): string[] {
     const sentences = [];
@@ -65,20 +39,6 @@ function findRefusal(current: AssignmentView, displayed: DisplayedValues, organi
     if (changes.length === 0) return null;
     const { starts_at, venue_name, rate_cents } = current;
     return new ApiError('game_changed', ['This game has changed.', ...changes].join(' '), { starts_at, venue_name, rate_cents });
-}
-
-/** Runs `answer` on the user's own row while its organization is locked, and returns the row's new state. */
-async function answerAssignment(
-    context: AppContext,
-    { userId, assignmentId }: { userId: string; assignmentId: string },
-    answer: (write: OrganizationWrite, assignment: AssignmentView) => Promise<void>
-): Promise<Assignment> {
-    const [orgId] = await findOrgIds(context.db, userId, [assignmentId]);
-    if (!orgId) throw createNotFoundError();
-    return writeAsMember(context, { userId, organization: { id: orgId }, role: 'official' }, async (write) => {
-        await answer(write, await loadAssignment(write.db, assignmentId));
-        return loadAssignment(write.db, assignmentId);
-    });
 }
 
 export function acceptAssignment(
@@ -149,55 +109,4 @@ export async function acceptAssignments(
             error ? { id, code: error.code, message: error.message, details: error.details } : []
         ),
     };
-}
-
-function requireDeclinable(assignment: Assignment, now: Date): void {
-    const { can_answer, decline_deadline } = assignment;
-    if (can_answer) return;
-    if (!decline_deadline) throw createClosedError(assignment);
-    if (now >= decline_deadline) {
-        throw new ApiError('decline_deadline_passed', 'It’s too late to decline this game here. Contact your assigner.', {
-            decline_deadline,
-        });
-    }
-}
-
-async function notifyAssigners(write: OrganizationWrite, assignmentId: string): Promise<void> {
-    const assigners = await write.db
-        .selectFrom('memberships')
-        .select('user_id')
-        .where('org_id', '=', write.organization.id)
-        .where('role', '=', 'assigner')
-        .where('status', '=', 'active')
-        .execute();
-    for (const { user_id } of assigners) {
-        if (user_id) write.changes.notifyUser(user_id, { type: 'assignment_declined', assignment_id: assignmentId });
-    }
-}
-
-export function declineAssignment(
-    context: AppContext,
-    userId: string,
-    assignmentId: string,
-    reason?: string | null
-): Promise<Assignment> {
-    return answerAssignment(context, { userId, assignmentId }, async (write, assignment) => {
-        if (assignment.status === 'declined' || assignment.status_before_removal === 'declined') return;
-        requireDeclinable(assignment, write.now);
-
-        await write.lockUsers([userId]);
-        await write.db
-            .updateTable('assignments')
-            .set({
-                status: 'declined',
-                decline_reason: reason || null,
-                responded_at: write.now,
-                rate_cents_snapshot: null,
-                worked: false,
-            })
-            .where('id', '=', assignmentId)
-            .execute();
-        write.changes.markGameChanged(assignment.game_id);
-        await notifyAssigners(write, assignmentId);
-    });
 }
