@@ -5,7 +5,7 @@ import { createDatabase, createPool } from './config/database.js';
 import { createLogger } from './config/logger.js';
 import { parseServerSettings, readSettingsOrExit } from './config/settings.js';
 import type { AppContext } from './context.js';
-import { findPendingMigrations } from './db/migrations.js';
+import { findPendingMigrations } from './db/pendingMigrations.js';
 import { createHttpsPolicy } from './middleware/transport.js';
 import { createSmtpMailer } from './services/mail/smtpMailer.js';
 import { createGorushPushService } from './services/notifications/gorushPushService.js';

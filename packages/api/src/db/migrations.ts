@@ -1,13 +1,6 @@
-import { readdir } from 'node:fs/promises';
-import { parse } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { Logger, runMigrations } from 'graphile-worker';
-import { sql } from 'kysely';
 import { runner } from 'node-pg-migrate';
-import type { Database } from '../config/database.js';
-
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
-const MIGRATIONS_TABLE = 'schema_migrations';
+import { MIGRATIONS_DIRECTORY, MIGRATIONS_TABLE } from './pendingMigrations.js';
 
 function discardLogMessage(): void {}
 
@@ -24,17 +17,4 @@ export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
         log: discardLogMessage,
     });
     return applied.map((migration) => migration.name);
-}
-
-async function getAppliedMigrations(db: Database): Promise<string[]> {
-    const table = await sql`SELECT 1 WHERE to_regclass(${MIGRATIONS_TABLE}) IS NOT NULL`.execute(db);
-    if (table.rows.length === 0) return [];
-    const { rows } = await sql<{ name: string }>`SELECT name FROM ${sql.table(MIGRATIONS_TABLE)}`.execute(db);
-    return rows.map((row) => row.name);
-}
-
-export async function findPendingMigrations(db: Database): Promise<string[]> {
-    const appliedNames = await getAppliedMigrations(db);
-    const fileNames = await readdir(MIGRATIONS_DIRECTORY);
-    return fileNames.map((fileName) => parse(fileName).name).filter((name) => !appliedNames.includes(name));
 }

@@ -10,15 +10,24 @@ export function formatDateTime(instant: Date, timezone: string): string {
     return toZonedTime(instant, timezone).toFormat('EEE, MMM d, h:mm a');
 }
 
+const formatByCurrency = new Map<string, Intl.NumberFormat>();
+
+/** Creating a format takes far longer than using it. */
+function getCurrencyFormat(currency: string): Intl.NumberFormat {
+    const format = formatByCurrency.get(currency) ?? new Intl.NumberFormat('en-US', { style: 'currency', currency });
+    formatByCurrency.set(currency, format);
+    return format;
+}
+
 /** The number of decimal digits in the minor unit of `currency`: 2 for USD, 0 for JPY. */
 export function getCurrencyDigits(currency: string): number {
-    return new Intl.NumberFormat('en-US', { style: 'currency', currency }).resolvedOptions().maximumFractionDigits ?? 2;
+    return getCurrencyFormat(currency).resolvedOptions().maximumFractionDigits ?? 2;
 }
 
 /** "$45.00" for 4500 USD, "¥4,500" for 4500 JPY. */
 export function formatMoney(amountCents: number, currency: string): string {
     const majorUnits = amountCents / 10 ** getCurrencyDigits(currency);
-    return new Intl.NumberFormat('en-US', { style: 'currency', currency }).format(majorUnits);
+    return getCurrencyFormat(currency).format(majorUnits);
 }
 
 /** "1 game", "12 games" */
