@@ -21,7 +21,7 @@ export function createDemoSignIn(apiUrl: string): ComponentType {
         useEffect(() => {
             axios.get<DemoAccount[]>(`${apiUrl}/dev/accounts`).then(
                 (response) => setAccounts(response.data),
-                () => console.info(`The dev server at ${apiUrl} did not answer.`)
+                () => console.info(`The dev server at ${apiUrl} did not respond.`)
             );
         }, []);
 

@@ -3,7 +3,7 @@ import type { StoredSession } from '../src/services/types';
 
 export interface ApiClient {
     session: StoredSession;
-    /** Throws unless the answer is a success. */
+    /** Throws unless the status is below 400. */
     send<Result>(method: string, path: string, body?: unknown): Promise<Result>;
 }
 
@@ -17,7 +17,7 @@ export async function signInToDevServer(apiUrl: string, email: string, displayNa
         async send(method, path, body) {
             const response = await axios.request({ url: apiUrl + path, method, headers, data: body, validateStatus: null });
             if (response.status >= 400)
-                throw new Error(`${method} ${path} answered ${response.status}: ${JSON.stringify(response.data)}`);
+                throw new Error(`${method} ${path} returned ${response.status}: ${JSON.stringify(response.data)}`);
             return response.data;
         },
     };

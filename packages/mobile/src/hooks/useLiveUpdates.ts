@@ -28,7 +28,7 @@ export function useLiveUpdates(): void {
         const appStateSubscription = AppState.addEventListener('change', (state) => state === 'active' && requestRefresh());
         const unsubscribeNetInfo = NetInfo.addEventListener(({ isConnected }) => {
             if (isConnected === false) dispatch(connectionChanged({ isOffline: true }));
-            // Also when disconnected: the outcome of this request corrects a late answer or a wrong report.
+            // Also when disconnected: the outcome of this request corrects a late response or a wrong report.
             requestRefresh();
         });
         return () => {

@@ -47,7 +47,8 @@ export function useSave(): Saver {
         if (isRetryable(failure)) {
             const retry = options.onRetry ?? (() => save(options));
             // The toast outlives a form that the user closes; its Retry must not save what was discarded.
-            showToast(failure.message, { label: 'Retry', onPress: () => isMountedRef.current && retry() });
+            const action = { label: 'Retry', onPress: () => isMountedRef.current && retry() };
+            showToast(failure.message, isMountedRef.current ? action : undefined);
             return;
         }
         if (!options.onRefusal?.(failure)) showToast(failure.details?.fields?.[0]?.message ?? failure.message);

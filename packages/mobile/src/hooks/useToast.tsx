@@ -1,14 +1,16 @@
 import { createContext, type ReactElement, type ReactNode, use, useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/common/AppText';
 import type { Action } from '../components/common/Notice';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../styles/theme';
 import { typography } from '../styles/typography';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 10_000;
+const MAX_SHORT_MESSAGE_LENGTH = 60;
 // Clears a tab bar or a footer button.
 const BOTTOM_OFFSET = 72;
 
@@ -22,11 +24,20 @@ interface Toast {
 
 const ToastContext = createContext<ShowToast | null>(null);
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+/** The height that the keyboard or the system's bar covers at the bottom of the window. */
+function useCoveredHeight(): number {
     const insets = useSafeAreaInsets();
+    const keyboardHeight = useKeyboardHeight();
+    return Platform.OS === 'android' ? keyboardHeight + insets.bottom : Math.max(keyboardHeight, insets.bottom);
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+    const bottom = useCoveredHeight() + BOTTOM_OFFSET;
     const [toast, setToast] = useState<Toast | null>(null);
     const showToast = useCallback<ShowToast>((message, action) => {
         setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, action }));
+        // The snackbar is a live region, which only Android announces.
+        if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
     }, []);
 
     return (
@@ -36,10 +47,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
                 <Snackbar
                     key={toast.id}
                     visible
-                    duration={toast.action || toast.message.length > 60 ? LONG_DURATION_MS : SHORT_DURATION_MS}
+                    duration={
+                        toast.action || toast.message.length > MAX_SHORT_MESSAGE_LENGTH ? LONG_DURATION_MS : SHORT_DURATION_MS
+                    }
                     action={toast.action && { ...toast.action, labelStyle: typography.bodyStrong }}
                     onDismiss={() => setToast((current) => (current === toast ? null : current))}
-                    wrapperStyle={[styles.wrapper, { paddingBottom: 0, bottom: insets.bottom + BOTTOM_OFFSET }]}
+                    wrapperStyle={[styles.wrapper, { paddingBottom: 0, bottom }]}
                     style={styles.toast}
                 >
                     <AppText variant="secondaryMedium" color="inverseOnSurface">

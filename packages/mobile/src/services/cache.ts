@@ -31,7 +31,7 @@ function splitText(text: string): string[] {
     return chunks;
 }
 
-/** A failed write is ignored: it only costs the next offline start its data. */
+/** A failed write is ignored: its only effect is that the next offline start has older data or none. */
 export async function writeCache(name: CacheName, userId: string, value: unknown): Promise<void> {
     const text = JSON.stringify(value);
     const chunks = splitText(text);
@@ -55,7 +55,15 @@ export async function readCache<Value>(name: CacheName, userId: string): Promise
     }
 }
 
-export async function clearCache(): Promise<void> {
+async function removeKeys(prefix: string): Promise<void> {
     const keys = await AsyncStorage.getAllKeys();
-    await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX)));
+    await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
+}
+
+export function clearCache(): Promise<void> {
+    return removeKeys(KEY_PREFIX);
+}
+
+export function clearCachedDashboard(): Promise<void> {
+    return removeKeys(`${KEY_PREFIX}dashboard`);
 }

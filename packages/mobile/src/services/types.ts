@@ -5,6 +5,8 @@ export type Unsubscribe = () => void;
 export interface StoredSession {
     token: string;
     userId: string;
+    /** The user signed out while offline. The token is kept only to end the session on the server. */
+    isSignedOut?: boolean;
 }
 
 export interface TokenStore {

@@ -1,11 +1,12 @@
 import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
-import { clearCache } from '../services/cache';
+import { clearCache, clearCachedDashboard } from '../services/cache';
 import { baseApi } from './api/baseApi';
 import type { ThunkExtra } from './api/request';
 import { savePreferences } from './preferences/preferencesStorage';
+import { selectAssignerOrganizations } from './session/memberSelectors';
 import { sessionEnded } from './session/sessionSlice';
 import type { AppDispatch, RootState } from './store';
-import { accessLost } from './sync/syncSlice';
+import { accessLost, syncSucceeded } from './sync/syncSlice';
 import { refreshData, refreshRequested, syncData } from './sync/syncThunks';
 
 const REFRESH_DELAY_MS = 200;
@@ -39,6 +40,15 @@ export function createListeners(extra: ThunkExtra): Middleware {
             await Promise.allSettled([clearCache()]);
             dispatch(baseApi.util.resetApiState());
             await dispatch(syncData());
+        },
+    });
+
+    listen({
+        actionCreator: syncSucceeded,
+        effect: async (_action, { getOriginalState, getState }) => {
+            const previousOrganizations = selectAssignerOrganizations(getOriginalState());
+            const orgIds = selectAssignerOrganizations(getState()).map(({ id }) => id);
+            if (previousOrganizations.some(({ id }) => !orgIds.includes(id))) await clearCachedDashboard();
         },
     });
 

@@ -2,9 +2,12 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { SheetHost } from '../../src/components/common/SheetHost';
 import { DeviceDateTimePicker } from '../../src/services/device/DeviceDateTimePicker';
 import { lightTheme } from '../../src/styles/theme';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+jest.mock('expo-router/js-tabs', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({
     __esModule: true,
     default: 'NativePicker',
@@ -15,7 +18,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 async function openPicker(mode: 'date' | 'time', value: string, onConfirm = jest.fn()) {
     render(
         <PaperProvider theme={lightTheme}>
-            <DeviceDateTimePicker title="Start" mode={mode} value={value} onConfirm={onConfirm} onCancel={jest.fn()} />
+            <SheetHost>
+                <DeviceDateTimePicker title="Start" mode={mode} value={value} onConfirm={onConfirm} onCancel={jest.fn()} />
+            </SheetHost>
         </PaperProvider>
     );
     if (Platform.OS === 'android') return jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0];

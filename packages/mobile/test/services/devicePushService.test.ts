@@ -4,7 +4,7 @@ import { devicePushService } from '../../src/services/device/devicePushService';
 
 jest.mock('expo-notifications', () => ({
     AndroidImportance: { HIGH: 6 },
-    PermissionStatus: { UNDETERMINED: 'undetermined' },
+    PermissionStatus: { GRANTED: 'granted' },
     setNotificationChannelAsync: jest.fn(),
     getPermissionsAsync: jest.fn(),
     requestPermissionsAsync: jest.fn(),
@@ -16,8 +16,8 @@ jest.mock('expo-notifications', () => ({
 
 const mocks = jest.mocked(Notifications);
 
-function setPermission(status: string) {
-    mocks.getPermissionsAsync.mockResolvedValue({ status, granted: status === 'granted', canAskAgain: status === 'undetermined' });
+function setPermission(status: string, canAskAgain = status === 'undetermined') {
+    mocks.getPermissionsAsync.mockResolvedValue({ status, granted: status === 'granted', canAskAgain });
 }
 
 function setLaunchNotification(data: unknown) {
@@ -42,6 +42,20 @@ describe('register', () => {
         setPermission('denied');
         await devicePushService.register();
         expect(mocks.requestPermissionsAsync).not.toHaveBeenCalled();
+    });
+
+    it('asks on Android 13, which reports a denial before the first prompt', async () => {
+        setPermission('denied', true);
+        mocks.requestPermissionsAsync.mockResolvedValue({ granted: true });
+        expect(await devicePushService.register()).toBe('device-token');
+    });
+
+    it('asks only once although Android would show a second prompt', async () => {
+        setPermission('denied', true);
+        mocks.requestPermissionsAsync.mockResolvedValue({ granted: false });
+        await devicePushService.register();
+        await devicePushService.register();
+        expect(mocks.requestPermissionsAsync).toHaveBeenCalledTimes(1);
     });
 
     it('creates the notification channel on Android only', async () => {

@@ -1,12 +1,12 @@
 import { waitFor } from '@testing-library/react-native';
-import { readCache } from '../../src/services/cache';
+import { readCache, writeCache } from '../../src/services/cache';
 import { createHttpClient } from '../../src/services/httpClient';
 import { api } from '../../src/state/api/endpoints.generated';
 import { sendRequest } from '../../src/state/api/request';
 import { selectToken, sessionEnded } from '../../src/state/session/sessionSlice';
 import { selectIsOffline, selectSyncData } from '../../src/state/sync/syncSlice';
 import { refreshRequested, syncData } from '../../src/state/sync/syncThunks';
-import { API_URL, createGame, createLeague, createUser } from '../support/league';
+import { addMember, API_URL, createGame, createLeague, createUser } from '../support/league';
 import { respondWithError, startMockServer } from '../support/mockServer';
 import { createSignedInStore } from '../support/testStore';
 
@@ -75,7 +75,7 @@ describe('a failing server', () => {
         expect(selectIsOffline(await syncAgainst((request) => request.destroy()))).toBe(true);
     });
 
-    it('is given 15 seconds to answer', () => {
+    it('causes a timeout after 15 seconds', () => {
         expect(createHttpClient(API_URL).defaults.timeout).toBe(15_000);
     });
 
@@ -89,12 +89,25 @@ describe('a failing server', () => {
 });
 
 describe('sync', () => {
-    it('discards an answer that arrives after sign-out', async () => {
+    it('discards a response that arrives after sign-out', async () => {
         const { store } = createSignedInStore((await createUser()).session);
         const sync = store.dispatch(syncData());
         store.dispatch(sessionEnded());
         await sync;
         expect(selectSyncData(store.getState())).toBeNull();
+    });
+
+    it('removes the cached dashboard of a revoked assigner', async () => {
+        const { assigner, official, orgId } = await createLeague();
+        const { membershipId } = await addMember(assigner, orgId, official, 'assigner');
+        const { store } = createSignedInStore(official.session);
+        await store.dispatch(syncData());
+        await writeCache('dashboard', official.id, { orgId });
+        await assigner.send('POST', `/memberships/${membershipId}/revoke`);
+
+        await store.dispatch(syncData());
+
+        await waitFor(async () => expect(await readCache('dashboard', official.id)).toBeNull());
     });
 
     it('keeps the same data object when nothing changed', async () => {

@@ -8,7 +8,7 @@ afterEach(() => {
     runningServers.clear();
 });
 
-/** Starts a loopback server for answers that the real one cannot be made to give, and returns its address. */
+/** Starts a loopback server for responses that the real one cannot be made to give, and returns its address. */
 export async function startMockServer(listener: RequestListener) {
     const server = createServer(listener).listen(0, '127.0.0.1');
     runningServers.add(server);

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 import { createRecordedPushService } from '../../dev/services/recordedPushService';
@@ -8,6 +8,7 @@ import { sessionEnded } from '../../src/state/session/sessionSlice';
 import { restoreApp } from '../../src/state/session/sessionThunks';
 import { createAppStore } from '../../src/state/store';
 import { API_URL } from './league';
+import { createMemoryTokenStore } from './testStore';
 
 interface RenderOptions {
     /** Unset means signed out. */
@@ -22,14 +23,9 @@ function TextDateTimePicker({ onConfirm }: DateTimePickerProps) {
 }
 
 function createTestServices(initialSession: StoredSession | null) {
-    let session = initialSession;
     return {
         apiUrl: API_URL,
-        tokenStore: {
-            load: async () => session,
-            save: async (newSession) => void (session = newSession),
-            clear: async () => void (session = null),
-        },
+        tokenStore: createMemoryTokenStore(initialSession),
         pushService: createRecordedPushService(API_URL),
         crashReporter: { recordError: jest.fn(), recordApiFailure: jest.fn() },
         files: { sharePdf: jest.fn(), shareCsv: jest.fn(), pickSpreadsheet: jest.fn() },
@@ -39,8 +35,9 @@ function createTestServices(initialSession: StoredSession | null) {
 
 const runningStores = new Set<ReturnType<typeof createAppStore>>();
 
-// Ending the session makes the store discard answers that are still on their way.
+// Unmounting starts a 60-second timer per cached query. Ending the session afterwards clears them and discards late responses.
 afterEach(async () => {
+    cleanup();
     await act(async () => runningStores.forEach((store) => store.dispatch(sessionEnded())));
     runningStores.clear();
 });

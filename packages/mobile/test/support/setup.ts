@@ -11,7 +11,7 @@ http.globalAgent = new http.Agent({ keepAlive: false });
 let consoleMessages: string[] = [];
 
 beforeEach(async () => {
-    // The real server's answers and socket events update the app at times that no act() call can enclose.
+    // The real server's responses and socket events update the app at times that no act() call can enclose.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     consoleMessages = [];
     const recordMessage = (...values) => consoleMessages.push(format(...values));

@@ -8,7 +8,7 @@ import { useReturnToSchedule } from './useReturnToSchedule';
 export interface Acceptance {
     acceptGame: () => void;
     isAccepting: boolean;
-    /** The server's account of what changed, after it refused an Accept. */
+    /** The server's description of what changed, after it refused an Accept. */
     changeMessage: string | null;
 }
 

@@ -8,7 +8,7 @@ const RESEND_DELAY_SECONDS = 30;
 const SECOND_MS = 1000;
 
 interface Countdown {
-    secondsLeft: number;
+    remainingSeconds: number;
     restartCountdown: () => void;
 }
 
@@ -17,8 +17,8 @@ function useResendCountdown(): Countdown {
     const [startedAt, setStartedAt] = useState(Date.now);
     const [now, setNow] = useState(startedAt);
     const elapsedSeconds = Math.max(0, Math.round((now - startedAt) / SECOND_MS));
-    const secondsLeft = Math.max(0, RESEND_DELAY_SECONDS - elapsedSeconds);
-    const isRunning = secondsLeft > 0;
+    const remainingSeconds = Math.max(0, RESEND_DELAY_SECONDS - elapsedSeconds);
+    const isRunning = remainingSeconds > 0;
 
     useEffect(() => {
         if (!isRunning) return;
@@ -26,7 +26,7 @@ function useResendCountdown(): Countdown {
         return () => clearInterval(timer);
     }, [isRunning]);
 
-    return { secondsLeft, restartCountdown: () => setStartedAt(Date.now()) };
+    return { remainingSeconds, restartCountdown: () => setStartedAt(Date.now()) };
 }
 
 interface ResendButtonProps {
@@ -40,8 +40,8 @@ export function ResendButton({ email, isCodeExpired, onSent }: ResendButtonProps
     const showToast = useToast();
     const [requestCode] = useRequestCodeMutation();
     const { save, isSaving } = useSave();
-    const { secondsLeft, restartCountdown } = useResendCountdown();
-    const mustWait = secondsLeft > 0 && !isCodeExpired;
+    const { remainingSeconds, restartCountdown } = useResendCountdown();
+    const mustWait = remainingSeconds > 0 && !isCodeExpired;
 
     function resendCode(): void {
         void save({
@@ -55,6 +55,6 @@ export function ResendButton({ email, isCodeExpired, onSent }: ResendButtonProps
         });
     }
 
-    const label = mustWait ? `Send a new code in 0:${String(secondsLeft).padStart(2, '0')}` : 'Send a new code';
+    const label = mustWait ? `Send a new code in 0:${String(remainingSeconds).padStart(2, '0')}` : 'Send a new code';
     return <Button variant="outlined" label={label} disabled={mustWait} loading={isSaving} onPress={resendCode} />;
 }

@@ -1,22 +1,21 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useRequestCodeMutation } from '../../state/api/endpoints.generated';
 import { layout } from '../../styles/layout';
 import { requireText, showFieldErrors } from '../../utils/forms';
+import { MAX_EMAIL_LENGTH } from '../../utils/limits';
 import { AppText, Button, FormTextField, Screen } from '../common';
 import { BrandHeader } from '../shell/BrandHeader';
 import { AuthContent } from './AuthContent';
 import { SignInHero } from './SignInHero';
 
-const MAX_EMAIL_LENGTH = 254;
-
 export function SignInScreen(): ReactElement {
     const { SignInAccessory } = useServices();
-    const isKeyboardVisible = useIsKeyboardVisible();
+    const isKeyboardVisible = useKeyboardHeight() > 0;
     const { control, handleSubmit, setError } = useForm({ defaultValues: { email: '' } });
     const [requestCode] = useRequestCodeMutation();
     const { save, isSaving } = useSave();

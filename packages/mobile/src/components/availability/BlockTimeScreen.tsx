@@ -1,17 +1,15 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useCloseForm } from '../../hooks/useCloseForm';
+import { useDateParam } from '../../hooks/useDateParam';
 import { useNow } from '../../hooks/useNow';
 import { useOfficialToday } from '../../hooks/useOfficialToday';
 import { useSave } from '../../hooks/useSave';
-import { useToast } from '../../hooks/useToast';
 import { useAppSelector } from '../../state/hooks';
 import { selectOfficialTimezone } from '../../state/schedule/scheduleSelectors';
 import { layout } from '../../styles/layout';
-import { navigateBack } from '../../utils/navigation';
-import { getZoneName, matchesDeviceOffset, parseDate } from '../../utils/time';
+import { getZoneName, matchesDeviceOffset } from '../../utils/time';
 import { Button, ChoiceChip, type IconName, Notice, Screen, ScreenScroll, StackHeader } from '../common';
 import { BlockFields } from './BlockFields';
 import { type BlockKind, type BlockValues, createBlockRequests, createInitialValues } from './blockForm';
@@ -28,25 +26,20 @@ const KINDS: { kind: BlockKind; label: string; icon: IconName }[] = [
 export function BlockTimeScreen(): ReactElement {
     const now = useNow();
     const today = useOfficialToday();
-    const { date = today } = useLocalSearchParams<{ date?: string }>();
     const timezone = useAppSelector(selectOfficialTimezone);
-    const showToast = useToast();
+    const initialDate = useDateParam(timezone);
     const createBlocks = useCreateBlocks();
     const { save, isSaving } = useSave();
-    const initialDate = parseDate(date).format('YYYY-MM-DD') === date ? date : today;
     const { control, handleSubmit, formState } = useForm<BlockValues>({ defaultValues: createInitialValues(initialDate) });
     const { field: kindField } = useController({ control, name: 'kind' });
-    const allowLeaving = useLeaveGuard(Object.keys(formState.dirtyFields).some((name) => name !== 'kind'));
+    const closeForm = useCloseForm(Object.keys(formState.dirtyFields).some((name) => name !== 'kind'));
 
     function submitForm(): void {
         void handleSubmit((values) =>
             save({
                 request: () => createBlocks(createBlockRequests(values, timezone)),
-                onSuccess: (coveredGames) => {
-                    showToast(describeCoveredGames(coveredGames) ?? 'Time blocked', createCoveredGameAction(coveredGames));
-                    allowLeaving();
-                    navigateBack();
-                },
+                onSuccess: (coveredGames) =>
+                    closeForm(describeCoveredGames(coveredGames) ?? 'Time blocked', createCoveredGameAction(coveredGames)),
                 onRetry: submitForm,
             })
         )();

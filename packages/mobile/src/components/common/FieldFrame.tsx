@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { type ColorName, radius, spacing, useAppTheme } from '../../styles/theme';
@@ -16,6 +16,8 @@ interface FieldFrameProps
     isFocused?: boolean;
     trailing?: ReactNode;
     children: ReactNode;
+    /** Receives the view of the whole field, with its hint or error. */
+    ref?: Ref<View>;
 }
 
 /** The outline, label and error that all fields share. */
@@ -26,6 +28,7 @@ export function FieldFrame({
     isFocused,
     trailing,
     children,
+    ref,
     ...pressableProps
 }: FieldFrameProps): ReactElement {
     const { colors } = useAppTheme();
@@ -33,9 +36,10 @@ export function FieldFrame({
     const borderColor = colors[error ? 'error' : restingColor];
     const note = error ?? hint;
     return (
-        <View>
+        <View ref={ref} collapsable={false}>
             <Pressable
                 {...pressableProps}
+                accessibilityHint={note}
                 style={({ pressed }) => [
                     styles.frame,
                     { borderColor, backgroundColor: pressed ? colors.primaryContainer : colors.surface },

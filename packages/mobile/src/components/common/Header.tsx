@@ -10,7 +10,7 @@ import { IconButton } from './IconButton';
 interface HeaderProps {
     /** The first row: a title and its controls. */
     bar: ReactNode;
-    /** Further rows on the navy ground. */
+    /** Further rows on the navy background. */
     children?: ReactNode;
 }
 

@@ -4,7 +4,7 @@ import { type ListRenderItem, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/theme';
-import { NextPageState, type PagedQueryStatus } from './NextPageState';
+import { loadNextPage, NextPageState, type PagedQueryStatus } from './NextPageState';
 import { QueryState } from './QueryState';
 import { SheetFrame, type SheetProps, SheetTitle } from './Sheet';
 
@@ -38,7 +38,7 @@ export function ListSheet<Item>(props: ListSheetProps<Item>): ReactElement {
                 data={items}
                 ListEmptyComponent={!items && query ? <QueryState query={query} /> : empty}
                 ListFooterComponent={items && query ? <NextPageState query={query} /> : null}
-                onEndReached={() => query?.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
+                onEndReached={() => loadNextPage(query)}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={layout.column}
             />

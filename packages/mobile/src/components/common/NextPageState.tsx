@@ -8,6 +8,10 @@ export interface PagedQueryStatus extends QueryStatus {
     fetchNextPage?: () => unknown;
 }
 
+export function loadNextPage(query: PagedQueryStatus | undefined): void {
+    if (query?.hasNextPage && !query.isFetching) query.fetchNextPage?.();
+}
+
 /** The end of a paged list. Scrolling loads the next page by itself; the button covers a failed load. */
 export function NextPageState({ query }: { query: PagedQueryStatus }): ReactElement | null {
     if (!query.hasNextPage) return null;

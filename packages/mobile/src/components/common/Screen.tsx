@@ -1,9 +1,8 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { type ReactElement, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { layout } from '../../styles/layout';
 import { spacing, useAppTheme } from '../../styles/theme';
 import { OfflineNotice } from './OfflineNotice';
@@ -19,7 +18,8 @@ function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
     const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
-    const paddingBottom = spacing.md + (useIsKeyboardVisible() || isAboveTabBar ? 0 : insets.bottom);
+    const isAboveKeyboard = useKeyboardHeight() > 0;
+    const paddingBottom = spacing.md + (isAboveKeyboard || isAboveTabBar ? 0 : insets.bottom);
     return (
         <View style={[styles.footer, { paddingBottom, backgroundColor: colors.surface, borderColor: colors.divider }]}>
             <View style={[layout.column, styles.footerContent]}>{children}</View>
@@ -40,29 +40,7 @@ export function Screen({ header, children, footer }: ScreenProps): ReactElement 
     );
 }
 
-interface ScreenScrollProps {
-    children: ReactNode;
-    /** Adds pull-to-refresh. */
-    isRefreshable?: boolean;
-}
-
-/** Short content that scrolls, spaced evenly. For a list that can grow long, use ScreenList. */
-export function ScreenScroll({ children, isRefreshable }: ScreenScrollProps): ReactElement {
-    const insets = useSafeAreaInsets();
-    const refreshControl = useRefreshControl();
-    return (
-        <ScrollView
-            keyboardShouldPersistTaps="handled"
-            refreshControl={isRefreshable ? refreshControl : undefined}
-            contentContainerStyle={[layout.column, styles.scrollContent, { paddingBottom: spacing.lg + insets.bottom }]}
-        >
-            {children}
-        </ScrollView>
-    );
-}
-
 const styles = StyleSheet.create({
     footer: { paddingTop: spacing.md, borderTopWidth: 1 },
     footerContent: { gap: spacing.sm },
-    scrollContent: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.md },
 });

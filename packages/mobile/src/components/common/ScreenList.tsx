@@ -1,13 +1,14 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { layout } from '../../styles/layout';
 import { MAX_CONTENT_WIDTH, spacing } from '../../styles/theme';
 import { FAB_CLEARANCE } from './Fab';
-import { NextPageState, type PagedQueryStatus } from './NextPageState';
+import { loadNextPage, NextPageState, type PagedQueryStatus } from './NextPageState';
 import { QueryState } from './QueryState';
+import { ScrollViewport } from './ScrollViewport';
 
 interface ScreenListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData'> {
     /** Undefined while `query` has no data. */
@@ -28,16 +29,24 @@ export function ScreenList<Item>(props: ScreenListProps<Item>): ReactElement {
     const { items, query, header, footer, empty, hasFab, isRefreshable = true, ...listProps } = props;
     const insets = useSafeAreaInsets();
     const refreshControl = useRefreshControl();
+    const listRef = useRef<FlashListRef<Item>>(null);
     const paddingBottom = (hasFab ? FAB_CLEARANCE : spacing.lg) + insets.bottom;
+
+    function scrollBy(distance: number): void {
+        const list = listRef.current;
+        list?.scrollToOffset({ offset: list.getAbsoluteLastScrollOffset() + distance, animated: true });
+    }
+
     return (
-        <View style={styles.container}>
+        <ScrollViewport style={styles.container} onScrollBy={scrollBy}>
             <FlashList
+                ref={listRef}
                 {...listProps}
                 data={items}
                 ListHeaderComponent={<View style={header ? [layout.stack, styles.header] : undefined}>{header}</View>}
                 ListEmptyComponent={!items && query ? <QueryState query={query} /> : empty}
                 ListFooterComponent={items && query ? <NextPageState query={query} /> : footer}
-                onEndReached={() => query?.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
+                onEndReached={() => loadNextPage(query)}
                 onEndReachedThreshold={1}
                 refreshControl={isRefreshable ? refreshControl : undefined}
                 maintainVisibleContentPosition={{ disabled: true }}
@@ -45,7 +54,7 @@ export function ScreenList<Item>(props: ScreenListProps<Item>): ReactElement {
                 keyboardDismissMode="on-drag"
                 contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom }}
             />
-        </View>
+        </ScrollViewport>
     );
 }
 

@@ -1,11 +1,13 @@
 import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode, useEffect } from 'react';
+import { useIsFocused } from 'expo-router';
+import { createContext, type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../styles/layout';
 import { radius, spacing, useAppTheme } from '../../styles/theme';
 import { AppText } from './AppText';
+import { useSheetRegistration } from './SheetHost';
 
 /** True inside a sheet, where a text input must report its focus to the sheet. */
 export const InSheetContext = createContext(false);
@@ -23,14 +25,17 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
     return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.55} accessibilityLabel="Close" />;
 }
 
+/** Subscribes once, because the latest subscription is called first and must be that of the topmost sheet or dialog. */
 function useHardwareBack(onBack: () => void): void {
+    const handleBack = useEffectEvent(onBack);
+
     useEffect(() => {
         const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            onBack();
+            handleBack();
             return true;
         });
         return () => subscription.remove();
-    }, [onBack]);
+    }, []);
 }
 
 export function SheetTitle({ title, subtitle }: Pick<SheetProps, 'title' | 'subtitle'>): ReactElement {
@@ -49,15 +54,16 @@ interface SheetFrameProps extends Pick<SheetProps, 'onClose' | 'isContentDraggab
     snapPoints?: string[];
 }
 
-export function SheetFrame({ onClose, snapPoints, isContentDraggable = true, children }: SheetFrameProps): ReactElement {
+function OpenSheet({ onClose, snapPoints, isContentDraggable = true, children }: SheetFrameProps): ReactElement {
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
+    const isCovered = useSheetRegistration();
     useHardwareBack(onClose);
     // The keyboard of the screen beneath would cover the sheet.
     useEffect(() => Keyboard.dismiss(), []);
     return (
         <Portal>
-            <View style={StyleSheet.absoluteFill} aria-modal onAccessibilityEscape={onClose}>
+            <View style={StyleSheet.absoluteFill} aria-modal aria-hidden={isCovered} onAccessibilityEscape={onClose}>
                 <BottomSheet
                     accessible={false}
                     enablePanDownToClose
@@ -76,6 +82,11 @@ export function SheetFrame({ onClose, snapPoints, isContentDraggable = true, chi
             </View>
         </Portal>
     );
+}
+
+/** Sheets render above all screens, so one is hidden while another screen covers its own, as after a notification tap. */
+export function SheetFrame(props: SheetFrameProps): ReactElement | null {
+    return useIsFocused() ? <OpenSheet {...props} /> : null;
 }
 
 /**

@@ -1,7 +1,8 @@
-import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, type TextInputProps } from 'react-native';
+import { type ReactElement, use, useRef, useState } from 'react';
+import { StyleSheet, type TextInputProps, type View } from 'react-native';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { type Focusable, PlainInput } from './PlainInput';
+import { FocusedFieldContext } from './ScrollViewport';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
     onInputRef?: (input: Focusable | null) => void;
@@ -9,9 +10,12 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 
 export function TextField({ label, error, hint, onInputRef, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactElement {
     const inputRef = useRef<Focusable | null>(null);
+    const fieldRef = useRef<View>(null);
+    const setFocusedField = use(FocusedFieldContext);
     const [isFocused, setIsFocused] = useState(false);
     return (
         <FieldFrame
+            ref={fieldRef}
             {...{ label, error, hint, isFocused }}
             accessible={false}
             tabIndex={-1}
@@ -19,6 +23,7 @@ export function TextField({ label, error, hint, onInputRef, onFocus, onBlur, ...
         >
             <PlainInput
                 aria-label={label}
+                accessibilityHint={error ?? hint}
                 returnKeyType={inputProps.multiline ? 'default' : 'done'}
                 style={inputProps.multiline && styles.multiline}
                 {...inputProps}
@@ -28,10 +33,12 @@ export function TextField({ label, error, hint, onInputRef, onFocus, onBlur, ...
                 }}
                 onFocus={(event) => {
                     setIsFocused(true);
+                    setFocusedField?.(fieldRef.current);
                     onFocus?.(event);
                 }}
                 onBlur={(event) => {
                     setIsFocused(false);
+                    setFocusedField?.(null);
                     onBlur?.(event);
                 }}
             />

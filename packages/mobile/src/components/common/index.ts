@@ -22,6 +22,7 @@ export * from './OptionSheet';
 export * from './QueryState';
 export * from './Screen';
 export * from './ScreenList';
+export * from './ScreenScroll';
 export * from './SearchField';
 export * from './Section';
 export * from './SelectField';

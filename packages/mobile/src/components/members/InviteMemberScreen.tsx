@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { MemberRole } from '../../state/api/endpoints.generated';
 import { requireText } from '../../utils/forms';
+import { MAX_EMAIL_LENGTH, MAX_NAME_LENGTH } from '../../utils/limits';
 import { MEMBER_ROLE_LABELS } from '../../utils/memberText';
 import { Button, FormTextField, ListRow, OptionRow, RowCard, Screen, ScreenScroll, Section, StackHeader } from '../common';
-import { MAX_NAME_LENGTH } from '../onboarding/NameField';
 import { useInviteForm } from './useInviteForm';
 
 const ROLE_OPTIONS: { role: MemberRole; description: string }[] = [
@@ -33,7 +33,7 @@ export function InviteMemberScreen(): ReactElement {
                     autoCapitalize="none"
                     autoCorrect={false}
                     autoComplete="off"
-                    maxLength={254}
+                    maxLength={MAX_EMAIL_LENGTH}
                     returnKeyType="next"
                     submitBehavior="submit"
                     onSubmitEditing={() => form.setFocus('name')}

@@ -10,7 +10,7 @@ export function isCurrentMember({ status }: Membership): boolean {
     return status === 'active' || status === 'invited';
 }
 
-/** `upcoming_game_count` includes a game in progress, which a revocation leaves alone. */
+/** `upcoming_game_count` includes a game in progress, which a revocation does not change. */
 function countUnstartedGames({ upcoming_games, upcoming_game_count }: MembershipDetail, nowMs: number): number {
     return upcoming_game_count - upcoming_games.filter((game) => toEpochMs(game.starts_at) <= nowMs).length;
 }

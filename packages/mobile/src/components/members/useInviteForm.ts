@@ -1,5 +1,5 @@
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useCloseForm } from '../../hooks/useCloseForm';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useSave } from '../../hooks/useSave';
 import { useToast } from '../../hooks/useToast';
@@ -7,7 +7,6 @@ import { type MemberRole, type Membership, useInviteMemberMutation } from '../..
 import { useAppSelector } from '../../state/hooks';
 import { selectOfficialOrganizations, selectUser } from '../../state/session/memberSelectors';
 import { showFieldErrors } from '../../utils/forms';
-import { navigateBack } from '../../utils/navigation';
 import { getMemberName } from './memberText';
 
 interface InviteValues {
@@ -32,7 +31,7 @@ export function useInviteForm(initialRole: MemberRole): InviteForm {
     const { save, isSaving } = useSave();
     const [inviteMember] = useInviteMemberMutation();
     const form = useForm<InviteValues>({ defaultValues: { email: '', name: '', role: initialRole } });
-    const allowLeaving = useLeaveGuard(form.formState.isDirty);
+    const closeForm = useCloseForm(form.formState.isDirty);
 
     function sendInvite(values: InviteValues): Promise<Membership> {
         return inviteMember({ inviteMemberRequest: { org_id: orgId, ...values } }).unwrap();
@@ -44,9 +43,7 @@ export function useInviteForm(initialRole: MemberRole): InviteForm {
             form.setError('email', { message: `${getMemberName(membership)} is already an ${membership.role} here.` });
             return;
         }
-        allowLeaving();
-        navigateBack();
-        showToast(hasJoined ? 'You are now an official too.' : `${membership.invited_email} is invited.`);
+        closeForm(hasJoined ? 'You are now an official too.' : `${membership.invited_email} is invited.`);
     }
 
     function saveValues(values: InviteValues): Promise<void> {

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
+import { MAX_NAME_LENGTH } from '../../utils/limits';
 import { FormTextField } from '../common';
-
-export const MAX_NAME_LENGTH = 120;
 
 export interface NameValues {
     display_name: string;

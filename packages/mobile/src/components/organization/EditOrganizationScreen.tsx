@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useCloseForm } from '../../hooks/useCloseForm';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useSave } from '../../hooks/useSave';
-import { useToast } from '../../hooks/useToast';
 import {
     type OrganizationDetail,
     useGetOrganizationQuery,
     useUpdateOrganizationMutation,
 } from '../../state/api/endpoints.generated';
 import { showFieldErrors } from '../../utils/forms';
-import { navigateBack } from '../../utils/navigation';
 import { Button, Notice, QueryState, RowCard, Screen, ScreenScroll, StackHeader, SwitchRow } from '../common';
 import { ORGANIZATION_FIELD_NAMES, OrganizationFields, type OrganizationValues } from './OrganizationFields';
 
@@ -18,12 +16,11 @@ const HEADER = <StackHeader title="Edit organization" isForm />;
 
 function OrganizationForm({ organization }: { organization: OrganizationDetail }): ReactElement {
     const { id, name, currency, timezone, reminders_enabled } = organization;
-    const showToast = useToast();
     const { control, handleSubmit, setError, setValue, formState } = useForm<OrganizationValues>({
         defaultValues: { name, currency, timezone, reminders_enabled },
     });
     const { value: areRemindersOn = true, onChange: changeReminders } = useController({ control, name: 'reminders_enabled' }).field;
-    const allowLeaving = useLeaveGuard(formState.isDirty);
+    const closeForm = useCloseForm(formState.isDirty);
     const [updateOrganization] = useUpdateOrganizationMutation();
     const { save, isSaving } = useSave();
 
@@ -31,11 +28,7 @@ function OrganizationForm({ organization }: { organization: OrganizationDetail }
         void handleSubmit((values) =>
             save({
                 request: () => updateOrganization({ id, updateOrganizationRequest: values }).unwrap(),
-                onSuccess: () => {
-                    allowLeaving();
-                    showToast('Organization saved.');
-                    navigateBack();
-                },
+                onSuccess: () => closeForm('Organization saved.'),
                 onRefusal: (failure) => {
                     // The currency was locked after the form opened, and its field can no longer be edited.
                     if (failure.code === 'currency_locked') setValue('currency', currency, { shouldDirty: true });

@@ -2,8 +2,8 @@ import { type ReactElement, useMemo } from 'react';
 import { type Control, type FieldPath, useController } from 'react-hook-form';
 import type { Organization } from '../../state/api/endpoints.generated';
 import { requireText } from '../../utils/forms';
+import { MAX_NAME_LENGTH } from '../../utils/limits';
 import { FormTextField, type Option, SelectField } from '../common';
-import { MAX_NAME_LENGTH } from '../onboarding/NameField';
 import { getCurrencyOptions, getTimezoneOptions } from './regionOptions';
 
 /** Only the edit form has `reminders_enabled`. */

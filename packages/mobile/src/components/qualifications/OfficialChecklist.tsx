@@ -6,13 +6,12 @@ import { usePageItems } from '../../state/api/paging';
 import { useAppSelector } from '../../state/hooks';
 import { useMemberPagesInfiniteQuery } from '../../state/members/memberEndpoints';
 import { selectOrganizationRoles } from '../../state/rates/roleSelectors';
+import { MAX_PAGE_SIZE } from '../../utils/limits';
 import { formatNumber, joinDetails } from '../../utils/text';
 import { CardSegment, CheckRow, EmptyState, RowCard, ScreenList, SearchField } from '../common';
 import { getMemberName, isCurrentMember } from '../members/memberText';
 import { summarizeQualifications } from './qualificationText';
 import { toggleValue } from './selection';
-
-const PAGE_SIZE = 200;
 
 type UpdateSelection = (update: (selectedIds: string[]) => string[]) => void;
 
@@ -54,7 +53,7 @@ function NoOfficials({ isSearching }: { isSearching: boolean }): ReactElement {
 export function OfficialChecklist({ selectedIds, onChange }: { selectedIds: string[]; onChange: UpdateSelection }): ReactElement {
     const organization = useOrganization();
     const [search, setSearch] = useState('');
-    const query = useMemberPagesInfiniteQuery({ org_id: organization.id, role: 'official', search, limit: PAGE_SIZE });
+    const query = useMemberPagesInfiniteQuery({ org_id: organization.id, role: 'official', search, limit: MAX_PAGE_SIZE });
     const memberships = usePageItems(query.currentData);
     const officials = useMemo(() => memberships?.filter(isCurrentMember), [memberships]);
 

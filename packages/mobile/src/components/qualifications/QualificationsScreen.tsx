@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useCloseForm } from '../../hooks/useCloseForm';
+import { useLatestRef } from '../../hooks/useLatestRef';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useSave } from '../../hooks/useSave';
-import { useToast } from '../../hooks/useToast';
 import { useUpdateMembershipsMutation } from '../../state/api/endpoints.generated';
-import { navigateBack } from '../../utils/navigation';
 import { formatCount } from '../../utils/text';
 import { AppText, Button, ButtonRow, Notice, Screen, ScreenScroll, StackHeader } from '../common';
 import { OfficialChecklist } from './OfficialChecklist';
@@ -41,26 +40,23 @@ function SelectionFooter({ selectedCount, onContinue }: { selectedCount: number;
 /** Sets the same qualifications on many officials: first the selection, then the values. */
 export function QualificationsScreen(): ReactElement {
     const organization = useOrganization();
-    const showToast = useToast();
     const { save, isSaving } = useSave();
     const [updateMemberships] = useUpdateMembershipsMutation();
     const [selectedIds, setSelectedIds] = useState<string[]>([]);
     const [isSelecting, setIsSelecting] = useState(true);
     const [changes, setChanges] = useState<Qualifications>({});
-    const allowLeaving = useLeaveGuard(selectedIds.length > 0);
+    const closeForm = useCloseForm(selectedIds.length > 0);
     const selectionText = formatCount(selectedIds.length, 'official');
 
     function saveChanges(): Promise<void> {
         const updateMembershipsRequest = { org_id: organization.id, membership_ids: selectedIds, ...changes };
         return save({
             request: () => updateMemberships({ updateMembershipsRequest }).unwrap(),
-            onSuccess: () => {
-                allowLeaving();
-                navigateBack();
-                showToast(`Qualifications saved for ${selectionText}.`);
-            },
+            onSuccess: () => closeForm(`Qualifications saved for ${selectionText}.`),
+            onRetry: () => saveChangesRef.current(),
         });
     }
+    const saveChangesRef = useLatestRef(saveChanges);
 
     if (isSelecting) {
         return (

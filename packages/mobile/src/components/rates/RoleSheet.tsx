@@ -6,8 +6,8 @@ import { useSheetGuard } from '../../hooks/useSheetGuard';
 import { useToast } from '../../hooks/useToast';
 import { useRemoveOfficiatingRoleMutation } from '../../state/api/endpoints.generated';
 import { requireText } from '../../utils/forms';
+import { MAX_NAME_LENGTH } from '../../utils/limits';
 import { Button, FormMoneyField, FormTextField, Sheet } from '../common';
-import { MAX_NAME_LENGTH } from '../onboarding/NameField';
 import { type RoleDraft, useRoleForm } from './useRoleForm';
 
 function RemoveRoleButton({ id, name, onRemoved }: { id: string; name: string; onRemoved: () => void }): ReactElement {

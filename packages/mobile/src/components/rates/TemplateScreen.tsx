@@ -6,6 +6,7 @@ import { type LeagueTemplate, useListLeagueTemplatesQuery } from '../../state/ap
 import { useAppSelector } from '../../state/hooks';
 import { selectActiveRoles } from '../../state/rates/roleSelectors';
 import { requireText } from '../../utils/forms';
+import { MAX_NAME_LENGTH } from '../../utils/limits';
 import {
     Button,
     EmptyState,
@@ -19,7 +20,6 @@ import {
     StackHeader,
 } from '../common';
 import { DurationField } from '../gameEditor/DurationField';
-import { MAX_NAME_LENGTH } from '../onboarding/NameField';
 import { CrewCountEditor } from './CrewCountEditor';
 import { LeagueSuggestions, TemplateRateField } from './TemplateFields';
 import { useTemplateForm } from './useTemplateForm';

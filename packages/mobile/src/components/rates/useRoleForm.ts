@@ -9,7 +9,7 @@ import {
     useUpdateOfficiatingRoleMutation,
 } from '../../state/api/endpoints.generated';
 import { showFieldErrors } from '../../utils/forms';
-import { useRateCheck } from './rateCheck';
+import { useRateCheck } from './useRateCheck';
 
 type RoleValues = UpdateOfficiatingRoleRequest;
 

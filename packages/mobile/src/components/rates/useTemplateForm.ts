@@ -1,10 +1,9 @@
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useCloseForm } from '../../hooks/useCloseForm';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useRecordId } from '../../hooks/useRecordId';
 import { useSave } from '../../hooks/useSave';
-import { useToast } from '../../hooks/useToast';
 import {
     type LeagueTemplate,
     type OfficiatingRole,
@@ -15,9 +14,7 @@ import {
     useUpdateLeagueTemplateMutation,
 } from '../../state/api/endpoints.generated';
 import { showFieldErrors } from '../../utils/forms';
-import { navigateBack } from '../../utils/navigation';
 import { formatCount } from '../../utils/text';
-import { useRateCheck } from './rateCheck';
 import {
     createTemplateValues,
     hasSameContent,
@@ -25,6 +22,7 @@ import {
     type TemplateValues,
     toTemplateContent,
 } from './templateValues';
+import { useRateCheck } from './useRateCheck';
 
 interface TemplateForm {
     form: UseFormReturn<TemplateValues>;
@@ -37,7 +35,6 @@ export function useTemplateForm(roles: OfficiatingRole[], template?: LeagueTempl
     const organization = useOrganization();
     const newTemplateId = useRecordId();
     const confirm = useConfirm();
-    const showToast = useToast();
     const checkRate = useRateCheck();
     const { save, isSaving } = useSave();
     const [createTemplate] = useCreateLeagueTemplateMutation();
@@ -45,14 +42,8 @@ export function useTemplateForm(roles: OfficiatingRole[], template?: LeagueTempl
     const [applyTemplate] = useApplyLeagueTemplateMutation();
     const [deleteTemplate] = useDeleteLeagueTemplateMutation();
     const form = useForm({ defaultValues: createTemplateValues(roles, template) });
-    const allowLeaving = useLeaveGuard(form.formState.isDirty);
+    const closeForm = useCloseForm(form.formState.isDirty);
     const id = template?.id ?? newTemplateId;
-
-    function closeForm(message: string): void {
-        allowLeaving();
-        navigateBack();
-        showToast(message);
-    }
 
     async function storeTemplate(content: TemplateContent): Promise<SavedLeagueTemplate> {
         if (!template) {

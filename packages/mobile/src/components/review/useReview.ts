@@ -1,5 +1,6 @@
 import { router, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
+import { useLatestRef } from '../../hooks/useLatestRef';
 import { useSave } from '../../hooks/useSave';
 import { useToast } from '../../hooks/useToast';
 import {
@@ -64,7 +65,6 @@ export function useReview(): Review {
     const entries = useAppSelector(selectAnswerableEntries);
     const [selection, setSelection] = useState(() => createSelection(entries));
     const [outcome, setOutcome] = useState<{ message: string; refusals: Refusal[] } | null>(null);
-    const latestAcceptRef = useRef<(() => void) | null>(null);
     const checkedEntries = entries.filter(({ assignment }) => selection.has(assignment.id));
 
     const setChecked = useCallback((entry: ScheduleEntry, isChecked: boolean) => {
@@ -99,14 +99,12 @@ export function useReview(): Review {
         void save({
             request: () => acceptAssignments({ acceptAssignmentsRequest: { assignments } }).unwrap(),
             onSuccess: showResult,
-            onRetry: () => latestAcceptRef.current?.(),
+            onRetry: () => acceptCheckedRef.current(),
         });
     }
 
     // Retry must send the games that are checked when it is pressed.
-    useEffect(() => {
-        latestAcceptRef.current = acceptChecked;
-    });
+    const acceptCheckedRef = useLatestRef(acceptChecked);
 
     return {
         items: createItems(entries, selection, outcome?.refusals ?? []),

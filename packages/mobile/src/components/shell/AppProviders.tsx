@@ -3,13 +3,14 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider, Portal } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 import { ConfirmProvider } from '../../hooks/useConfirm';
 import { ToastProvider } from '../../hooks/useToast';
 import { useAppSelector } from '../../state/hooks';
 import { selectThemeChoice } from '../../state/preferences/preferencesSlice';
 import { layout } from '../../styles/layout';
 import { darkTheme, lightTheme } from '../../styles/theme';
+import { SheetHost } from '../common/SheetHost';
 
 const THEMES = {
     light: {
@@ -34,7 +35,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
                     <ToastProvider>
                         <ConfirmProvider>
                             {/* Sheets render in this host, beneath the dialog and the toast, and can use both hooks. */}
-                            <Portal.Host>{children}</Portal.Host>
+                            <SheetHost>{children}</SheetHost>
                         </ConfirmProvider>
                     </ToastProvider>
                 </ThemeProvider>

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { useLiveUpdates } from '../../hooks/useLiveUpdates';
 import { usePendingRoute } from '../../hooks/usePendingRoute';
 import { usePushNotifications } from '../../hooks/usePushNotifications';
+import { useSignOutRetry } from '../../hooks/useSignOutRetry';
 import { useAppSelector } from '../../state/hooks';
 import { selectCurrentRole, selectUser } from '../../state/session/memberSelectors';
 import { selectToken } from '../../state/session/sessionSlice';
 
-/** The one guard of the app. When a screen stops being allowed, the router falls back to `index`. */
+/** The only route guard of the app. When a screen stops being allowed, the router falls back to `index`. */
 export function RootNavigator(): ReactElement {
     const isSignedIn = useAppSelector((state) => selectToken(state) !== null);
     const hasData = useAppSelector((state) => selectUser(state) !== null);
@@ -15,6 +16,7 @@ export function RootNavigator(): ReactElement {
     useLiveUpdates();
     usePushNotifications();
     usePendingRoute();
+    useSignOutRetry();
 
     return (
         <Stack screenOptions={{ headerShown: false }}>

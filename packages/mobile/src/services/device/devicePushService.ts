@@ -1,8 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { PushService, PushTarget } from '../types';
 
 const ANDROID_CHANNEL_ID = 'default';
+const PERMISSION_REQUESTED_KEY = 'isPushPermissionRequested';
 
 function isPushTarget(data: unknown): data is PushTarget {
     return typeof data === 'object' && data !== null && 'screen' in data && 'org_id' in data;
@@ -12,9 +14,13 @@ function readTarget({ request }: Notifications.Notification): PushTarget | null 
     return isPushTarget(request.content.data) ? request.content.data : null;
 }
 
-async function requestPermission(): Promise<boolean> {
-    const current = await Notifications.getPermissionsAsync();
-    if (current.status !== Notifications.PermissionStatus.UNDETERMINED) return current.granted;
+/** Android 13 reports "denied" before its first prompt too, so the app records that it has shown the prompt. */
+async function requestPermissionOnce(): Promise<boolean> {
+    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (status === Notifications.PermissionStatus.GRANTED) return true;
+    if (!canAskAgain || (await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY))) return false;
+
+    await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'true');
     return (await Notifications.requestPermissionsAsync()).granted;
 }
 
@@ -29,7 +35,7 @@ export const devicePushService: PushService = {
                 importance: Notifications.AndroidImportance.HIGH,
             });
         }
-        if (!(await requestPermission())) return null;
+        if (!(await requestPermissionOnce())) return null;
         return (await Notifications.getDevicePushTokenAsync()).data;
     },
 

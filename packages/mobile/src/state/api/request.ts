@@ -36,7 +36,7 @@ export async function sendRequest<Data>(config: AxiosRequestConfig, context: Req
         (error: unknown) => ({ error: describeHttpError(error) })
     );
 
-    // The answer belongs to a session that has ended since.
+    // The response belongs to a session that has ended since.
     if (selectToken(context.getState()) !== token) return { error: UNEXPECTED_FAILURE };
 
     if ('error' in result) handleFailure(result.error, config, context);

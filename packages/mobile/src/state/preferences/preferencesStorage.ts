@@ -6,8 +6,11 @@ const PREFERENCES_KEY = 'preferences';
 
 export function loadPreferences(): AppThunk<Promise<void>> {
     return async (dispatch) => {
-        const text = await AsyncStorage.getItem(PREFERENCES_KEY).catch(() => null);
-        if (text) dispatch(preferencesLoaded(JSON.parse(text)));
+        // Unreadable preferences must not keep the app on its splash screen.
+        const preferences: Partial<Preferences> = await AsyncStorage.getItem(PREFERENCES_KEY)
+            .then((text) => JSON.parse(text ?? '{}'))
+            .catch(() => ({}));
+        dispatch(preferencesLoaded(preferences));
     };
 }
 

@@ -29,10 +29,11 @@ export const sessionSlice = createSlice({
     },
     selectors: {
         selectIsRestored: (state) => state.isRestored,
+        selectSession: (state) => state.current,
         selectToken: (state) => state.current?.token ?? null,
         selectUserId: (state) => state.current?.userId ?? null,
     },
 });
 
 export const { sessionStarted, sessionEnded, restoreFinished } = sessionSlice.actions;
-export const { selectIsRestored, selectToken, selectUserId } = sessionSlice.selectors;
+export const { selectIsRestored, selectSession, selectToken, selectUserId } = sessionSlice.selectors;

@@ -44,7 +44,7 @@ export const syncSlice = createSlice({
         connectionChanged(state, action: PayloadAction<{ isOffline: boolean }>) {
             state.isOffline = action.payload.isOffline;
         },
-        /** The server answered 403, so the cached data includes something that the user may no longer see. */
+        /** The server returned 403, so the cached data includes something that the user may no longer see. */
         accessLost: () => initialState,
     },
     extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),

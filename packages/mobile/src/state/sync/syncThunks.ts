@@ -12,7 +12,7 @@ const NOT_MODIFIED = 304;
 /** Asks for refreshData() soon. A burst of these causes one refresh. */
 export const refreshRequested = createAction('sync/refreshRequested');
 
-// Overlapping requests can be answered out of order; an answer older than the one applied is dropped.
+// Overlapping requests can complete out of order; a response older than the one applied is dropped.
 let lastSentIndex = 0;
 let lastAppliedIndex = 0;
 
