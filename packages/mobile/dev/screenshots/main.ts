@@ -1,9 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { mkdir, readdir } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { chromium } from 'playwright-core';
-import { captureScene } from './captureScene';
+import { captureScene, type CaptureSettings } from './captureScene';
 import { startDevServer } from './devServer';
 import type { Scene } from './scene';
 import { serveWebBuild } from './webBuild';
@@ -22,6 +23,15 @@ function findChromium(): string {
     return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 }
 
+/** Takes scenes from `queue` until it is empty. Several calls can share one queue. */
+async function captureQueuedScenes(queue: Scene[], settings: CaptureSettings): Promise<void> {
+    for (let scene = queue.shift(); scene; scene = queue.shift()) {
+        const errors = await captureScene(scene, settings);
+        console.log(errors.length === 0 ? `ok      ${scene.name}` : `FAILED  ${scene.name}\n${errors.join('\n')}`);
+        if (errors.length > 0) process.exitCode = 1;
+    }
+}
+
 async function captureScreenshots(): Promise<void> {
     const { positionals, values } = parseArgs({
         allowPositionals: true,
@@ -36,11 +46,8 @@ async function captureScreenshots(): Promise<void> {
     const browser = await chromium.launch({ executablePath: findChromium(), args: CHROMIUM_FLAGS });
     const server = await startDevServer({ withDemoData: true });
     try {
-        for (const scene of scenes) {
-            const errors = await captureScene(scene, { browser, server, appUrl, outputDirectory });
-            console.log(errors.length === 0 ? `ok      ${scene.name}` : `FAILED  ${scene.name}\n${errors.join('\n')}`);
-            if (errors.length > 0) process.exitCode = 1;
-        }
+        const settings = { browser, server, appUrl, outputDirectory };
+        await Promise.all(Array.from({ length: availableParallelism() }, () => captureQueuedScenes(scenes, settings)));
     } finally {
         await Promise.all([browser.close(), server.stop()]);
     }
