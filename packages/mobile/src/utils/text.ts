@@ -1,5 +1,12 @@
 const numberFormat = new Intl.NumberFormat('en-US');
 
+// On Hermes, localeCompare creates a collator for each comparison.
+const collator = new Intl.Collator();
+
+export function compareNames(first: string, second: string): number {
+    return collator.compare(first, second);
+}
+
 export function formatNumber(value: number): string {
     return numberFormat.format(value);
 }

@@ -51,6 +51,11 @@ export function formatClockTime(time: string): string {
     return uses24HourClock() ? time : parseDate(`2000-01-01T${time}`).format('h:mm A');
 }
 
+/** "90 min" */
+export function formatDuration(durationMin: number): string {
+    return `${durationMin} min`;
+}
+
 function getZoneSuffix(instant: Instant, timezone: string): string {
     return matchesDeviceOffset(instant, timezone) ? '' : ` ${getZoneName(instant, timezone)}`;
 }

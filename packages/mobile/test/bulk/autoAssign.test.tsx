@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { GameDetail } from '../../src/state/api/endpoints.generated';
 import { createGame, createLeague, type TestLeague } from '../support/league';
+import { getGame } from '../support/pay';
 import { pickDateTime, pressControl, renderApp } from '../support/renderApp';
 
 const YEAR = new Date().getFullYear() + 1;
@@ -33,7 +34,7 @@ async function offerSlots(label: string) {
 }
 
 async function getCrewUserIds({ id }: GameDetail) {
-    const game = await league.assigner.send<GameDetail>('GET', `/games/${id}`);
+    const game = await getGame(league, id);
     return game.assignments.map((assignment) => assignment.user_id);
 }
 
@@ -45,7 +46,7 @@ async function pickUnqualifiedReferee() {
 }
 
 describe('the proposal', () => {
-    it('appears at once and assigns nobody', async () => {
+    it('assigns nobody until it is offered', async () => {
         const game = await createOpenGame();
 
         await openAutoAssign();
@@ -135,7 +136,7 @@ describe('after an official blocks the time in between', () => {
         expect(await getCrewUserIds(game)).toEqual([null, null]);
     });
 
-    it('proposes again around the block', async () => {
+    it('excludes the blocked official from a new proposal', async () => {
         await pressControl('Propose again');
 
         expect(await screen.findByText('Nobody is free: 1 unavailable')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import type { GamePage } from '../../src/state/api/endpoints.generated';
+import { listGames } from '../support/games';
 import { createAcceptedGame, createLeague, type TestLeague } from '../support/league';
 import { pressControl, renderApp } from '../support/renderApp';
 import { createCsvFile, pickFile } from '../support/spreadsheets';
@@ -25,11 +25,6 @@ async function confirmImport(label: string) {
     await screen.findByText(/^\d+ games? imported$/);
 }
 
-async function listGames() {
-    const page = await league.assigner.send<GamePage>('GET', `/games?org_id=${league.orgId}`);
-    return page.items;
-}
-
 function createStoredGame() {
     return createAcceptedGame(league, { game_number: '1', starts_at: `${YEAR}-06-17T15:00:00Z` });
 }
@@ -39,7 +34,7 @@ describe('the preview', () => {
         await previewFile([HEADER, FIRST_ROW, SECOND_ROW]);
 
         expect(await screen.findByLabelText('New: 2')).toBeOnTheScreen();
-        expect(await listGames()).toEqual([]);
+        expect(await listGames(league)).toEqual([]);
     });
 
     it('names the row and the cause of a problem', async () => {
@@ -68,7 +63,7 @@ describe('corrections', () => {
         await pressControl(/#1 U16 Boys/, 'checkbox');
         await confirmImport('Import 1 game, skip 1');
 
-        expect(await listGames()).toMatchObject([{ starts_at: game.starts_at }, { game_number: '2' }]);
+        expect(await listGames(league)).toMatchObject([{ starts_at: game.starts_at }, { game_number: '2' }]);
     });
 
     it('reads the dates as the assigner answers the day order and year questions', async () => {
@@ -78,7 +73,7 @@ describe('corrections', () => {
         await pressControl(String(YEAR), 'radio');
         await confirmImport('Import 1 game');
 
-        expect(await listGames()).toMatchObject([{ starts_at: `${YEAR}-07-06T16:00:00.000Z` }]);
+        expect(await listGames(league)).toMatchObject([{ starts_at: `${YEAR}-07-06T16:00:00.000Z` }]);
     });
 
     it('imports a file with an unknown date header once its column is chosen', async () => {
@@ -88,7 +83,7 @@ describe('corrections', () => {
         await pressControl(/Fecha/, 'radio');
         await confirmImport('Import 1 game');
 
-        expect(await listGames()).toMatchObject([{ starts_at: `${YEAR}-06-17T16:00:00.000Z` }]);
+        expect(await listGames(league)).toMatchObject([{ starts_at: `${YEAR}-06-17T16:00:00.000Z` }]);
     });
 
     it('gives new games the default duration set in the preview', async () => {
@@ -100,7 +95,22 @@ describe('corrections', () => {
         await pressControl('Done');
         await confirmImport('Import 1 game');
 
-        expect(await listGames()).toMatchObject([{ duration_min: 60 }]);
+        expect(await listGames(league)).toMatchObject([{ duration_min: 60 }]);
+    });
+
+    it('keeps the corrections when the organization gets its first role', async () => {
+        await Promise.all(
+            [league.referee, league.scorekeeper].map(({ id }) => league.assigner.send('DELETE', `/officiating-roles/${id}`))
+        );
+        await previewFile(['Fecha,Time', `${YEAR}-06-17,9:00 AM`]);
+        await pressControl('Date: Not used');
+        await pressControl(/Fecha/, 'radio');
+        await screen.findByText(/^You have no roles yet/);
+
+        await league.assigner.send('POST', '/officiating-roles', { org_id: league.orgId, name: 'Umpire', base_rate_cents: 3000 });
+
+        expect(await screen.findByText('1 umpire · 90 min')).toBeOnTheScreen();
+        expect(screen.getByLabelText('New: 1')).toBeOnTheScreen();
     });
 
     it('gives only one league the crew set for it', async () => {
@@ -111,7 +121,7 @@ describe('corrections', () => {
         await pressControl('Done');
         await confirmImport('Import 2 games');
 
-        const games = await listGames();
+        const games = await listGames(league);
         expect(games.map((game) => game.slot_statuses.length)).toEqual([2, 1]);
     });
 });
@@ -131,7 +141,7 @@ describe('files', () => {
         await previewFile([HEADER]);
 
         expect(await screen.findByText('This file has no rows to import.')).toBeOnTheScreen();
-        expect(await listGames()).toEqual([]);
+        expect(await listGames(league)).toEqual([]);
     });
 
     it('shares the example schedule', async () => {
@@ -152,6 +162,6 @@ it('offers an imported day in two taps from the result', async () => {
     await pressControl(/June 17/);
     await pressControl('Offer 1 slot');
 
-    await screen.findByText('Offered 1 slot to 1 official');
-    expect(await listGames()).toMatchObject([{ slot_statuses: ['pending'] }]);
+    await screen.findByText('Offered 1 slot to 1 official.');
+    expect(await listGames(league)).toMatchObject([{ slot_statuses: ['pending'] }]);
 });

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import type { GameDetail } from '../../src/state/api/endpoints.generated';
+import { MAX_PAGE_SIZE } from '../../src/utils/limits';
 import { createAcceptedGame, createGame, createLeague, type TestLeague } from '../support/league';
+import { getGame } from '../support/pay';
 import { pressControl, renderApp } from '../support/renderApp';
 
 const DATE = `${new Date().getFullYear() + 1}-06-17`;
-const PAGE_SIZE = 200;
 
 let league: TestLeague;
 let parkGame: GameDetail;
@@ -23,15 +24,11 @@ function openRainout(date = DATE) {
 async function confirmRainout(label: string) {
     await pressControl(label);
     await pressControl('Cancel and notify');
-    await screen.findByText(/^\d+ games? canceled$/);
-}
-
-function getGame({ id }: GameDetail) {
-    return league.assigner.send<GameDetail>('GET', `/games/${id}`);
+    await screen.findByText(/^\d+ games? canceled\.$/);
 }
 
 async function getStatuses() {
-    const games = await Promise.all([parkGame, schoolGame].map(getGame));
+    const games = await Promise.all([parkGame, schoolGame].map(({ id }) => getGame(league, id)));
     return games.map((game) => game.status);
 }
 
@@ -71,8 +68,8 @@ it('grants the chosen fee to officials who accepted', async () => {
     await screen.findByText(/Fees come to \$22.50/);
     await pressControl('Cancel and notify');
 
-    await screen.findByText('2 games canceled');
-    expect(await getGame(parkGame)).toMatchObject({ assignments: [{ cancellation_fee_cents: 2250 }] });
+    await screen.findByText('2 games canceled.');
+    expect(await getGame(league, parkGame.id)).toMatchObject({ assignments: [{ cancellation_fee_cents: 2250 }] });
 });
 
 it('leaves a game that has ended unticked', async () => {
@@ -85,7 +82,7 @@ it('leaves a game that has ended unticked', async () => {
 });
 
 it('cancels a day that has more games than one page', async () => {
-    for (let index = 0; index < PAGE_SIZE; index++) await createGame(league, { starts_at: `${DATE}T18:00:00Z`, slots: [] });
+    for (let index = 0; index < MAX_PAGE_SIZE; index++) await createGame(league, { starts_at: `${DATE}T18:00:00Z`, slots: [] });
     await openRainout();
 
     await confirmRainout('Cancel 202 games');

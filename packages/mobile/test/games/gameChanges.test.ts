@@ -38,6 +38,11 @@ describe('mergeValues', () => {
         expect(mergeSlots([first, second], [first], [second])).toEqual([]);
     });
 
+    it('keeps one slot for an official whom both sides added', () => {
+        const stored = createStoredSlot('first', 'dana');
+        expect(mergeSlots([], [{ ...createUnfilledSlot(REFEREE), user_id: 'dana' }], [stored])).toEqual([stored]);
+    });
+
     it('keeps the slots that either side added', () => {
         const added = createUnfilledSlot(REFEREE);
         expect(mergeSlots([], [added], [first])).toEqual([first, added]);

@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { createRefereeSlot, getFutureDate, getFutureStart, listGames, saveGame } from '../support/games';
+import { screen } from '@testing-library/react-native';
+import { getFutureDate, getFutureStart, listGames, saveGame } from '../support/games';
 import { createAcceptedGame, createGame, createLeague, getTimeInHours, type TestLeague } from '../support/league';
 import { getFirstSlot } from '../support/official';
-import { createPastGame, getGame } from '../support/pay';
-import { pickDateTime, pressControl, renderApp, typeText } from '../support/renderApp';
+import { createPastGame, createWorkedGame, getGame } from '../support/pay';
+import { pickDateTime, pressControl, renderApp } from '../support/renderApp';
+import { startTcpProxy } from '../support/tcpProxy';
 
 let league: TestLeague;
 
@@ -83,6 +84,31 @@ describe('game detail', () => {
         expect(await screen.findByText('Referee · $22.50 cancellation fee')).toBeOnTheScreen();
     });
 
+    it('sends the fee chosen after a failed cancellation on Retry', async () => {
+        const game = await createAcceptedGame(league);
+        const proxy = await startTcpProxy();
+        await renderApp({ user: league.assigner, path: `/game/${game.id}`, services: { apiUrl: proxy.url } });
+        await pressControl('Cancel game');
+        proxy.disconnect();
+        await pressControl('Cancel game');
+        await screen.findByRole('button', { name: 'Retry' });
+        proxy.reconnect();
+
+        await pressControl(/^Half pay/, 'radio');
+        await pressControl('Retry');
+
+        await screen.findByText('Game canceled.');
+        expect(await getFirstSlot(league, game)).toMatchObject({ cancellation_fee_cents: 2250 });
+    });
+
+    it('warns that canceling a completed game removes its pay', async () => {
+        await renderGame(await createWorkedGame(league));
+
+        await pressControl('Cancel game');
+
+        expect(await screen.findByText(/Canceling takes back the pay/)).toBeOnTheScreen();
+    });
+
     it('reschedules a canceled game and asks its crew again', async () => {
         const game = await createAcceptedGame(league, { starts_at: getFutureStart(3) });
         await league.assigner.send('POST', `/games/${game.id}/cancel`, {});
@@ -113,70 +139,5 @@ describe('game detail', () => {
     it('offers Mark complete once the game has started', async () => {
         await renderGame(await createPastGame(league));
         expect(await screen.findByRole('button', { name: 'Mark complete' })).toBeEnabled();
-    });
-});
-
-describe('official picker', () => {
-    async function openPicker() {
-        const game = await createGame(league, { starts_at: getFutureStart(3), slots: [createRefereeSlot(league)] });
-        await renderGame(game);
-        await pressControl('Unfilled');
-        return game;
-    }
-
-    function blockOfficial() {
-        const block = { starts_at: getFutureStart(3, '09:00'), ends_at: getFutureStart(3, '12:00') };
-        return league.official.send('POST', '/availability-blocks', block);
-    }
-
-    it('lists the available officials first, then the others with the reason', async () => {
-        await blockOfficial();
-        await openPicker();
-
-        const texts = await screen.findAllByText(/^(Available|Not available|Dana Ortiz|Marcus Bell|Unavailable.*)$/);
-
-        const expectedTexts = ['Available', 'Marcus Bell', 'Not available', 'Dana Ortiz', 'Unavailable at that time'];
-        expect(texts.map((text) => text.props.children)).toEqual(expectedTexts);
-    });
-
-    it('finds an official by name', async () => {
-        await openPicker();
-        await screen.findByText('Dana Ortiz');
-
-        await typeText('Search officials', 'marc');
-
-        await waitFor(() => expect(screen.queryByText('Dana Ortiz')).toBeNull());
-        expect(screen.getByText('Marcus Bell')).toBeOnTheScreen();
-    });
-
-    it('assigns a blocked official after a warning', async () => {
-        await blockOfficial();
-        const game = await openPicker();
-
-        await pressControl(/Dana Ortiz/);
-        await pressControl('Assign anyway');
-
-        await screen.findByText('Dana Ortiz was asked.');
-        expect(await getFirstSlot(league, game)).toMatchObject({ user_id: league.official.id });
-    });
-
-    it('leaves the slot unfilled when the warning about an unqualified official is canceled', async () => {
-        const qualifications = { qualified_role_ids: [league.scorekeeper.id] };
-        await league.assigner.send('PATCH', `/memberships/${league.official.membershipId}`, qualifications);
-        const game = await openPicker();
-
-        await pressControl(/Dana Ortiz/);
-        await screen.findByText(/^Not qualified for this role\. /);
-        await pressControl('Cancel');
-
-        expect(await getFirstSlot(league, game)).toMatchObject({ status: 'unfilled' });
-    });
-
-    it('does not offer an official who is on another game at that time', async () => {
-        await createGame(league, { starts_at: getFutureStart(3) });
-        await openPicker();
-
-        expect(await screen.findByText('On U16 Boys, 10:00 AM – 11:30 AM')).toBeOnTheScreen();
-        expect(screen.queryByRole('button', { name: /Dana Ortiz/ })).toBeNull();
     });
 });

@@ -1,8 +1,8 @@
 import { request } from 'node:http';
 import { screen } from '@testing-library/react-native';
 import { addSlot, createRefereeSlot, getFutureStart, listGames, renderEditor, saveGame } from '../support/games';
-import { API_URL, createAcceptedGame, createGame, createLeague, type TestLeague } from '../support/league';
-import { startMockServer } from '../support/mockServer';
+import { createAcceptedGame, createGame, createLeague, type TestLeague } from '../support/league';
+import { startLossyProxy } from '../support/lossyProxy';
 import { getFirstSlot, updateGame } from '../support/official';
 import { getGame } from '../support/pay';
 import { pickDateTime, pressControl, renderApp, typeText } from '../support/renderApp';
@@ -31,21 +31,6 @@ function renderNewGame(services = {}) {
     return renderApp({ user: league.assigner, path: '/game/new', services });
 }
 
-/** Forwards to the real server, but drops the response to the first POST /games. */
-function startLossyProxy() {
-    let hasDroppedResponse = false;
-    return startMockServer((incoming, outgoing) => {
-        const { method, url, headers } = incoming;
-        const isDropped = method === 'POST' && url === '/games' && !hasDroppedResponse;
-        hasDroppedResponse ||= isDropped;
-        const forwarded = request(API_URL + url, { method, headers }, (response) => {
-            if (isDropped) outgoing.destroy();
-            else response.pipe(outgoing.writeHead(response.statusCode, response.headers));
-        });
-        incoming.pipe(forwarded.on('error', () => outgoing.destroy()));
-    });
-}
-
 describe('new game', () => {
     it('requires a league', async () => {
         await renderNewGame();
@@ -72,8 +57,18 @@ describe('new game', () => {
         expect(screen.getByLabelText('Address')).toHaveDisplayValue('1200 River Rd, Fairview');
     });
 
+    it('clears a filled-in address when typing continues to another venue name', async () => {
+        await createGame(league);
+        await renderNewGame();
+        await pressControl('Riverside Park');
+
+        await typeText('Venue', 'Riverside Park North');
+
+        expect(screen.getByLabelText('Address')).toHaveDisplayValue('');
+    });
+
     it('stores one game, with the latest values, when Retry follows a lost response', async () => {
-        await renderNewGame({ apiUrl: await startLossyProxy() });
+        await renderNewGame({ apiUrl: await startLossyProxy('/games') });
         await typeText('League or event', 'U16 Boys');
         await addSlot('Referee', 'Dana Ortiz');
         await pressControl('Save and notify');
@@ -112,7 +107,7 @@ describe('editing a game', () => {
         expect(await getGame(league, game.id)).toMatchObject({ starts_at: getFutureStart(3, '11:30') });
     });
 
-    it('says that a new venue asks the crew again, and does so', async () => {
+    it('returns an accepted slot to pending after the notice about a new venue', async () => {
         const game = await createAcceptedGame(league);
         await renderEditor(league, game);
 
@@ -132,6 +127,15 @@ describe('editing a game', () => {
         await saveGame();
 
         expect(await getGame(league, game.id)).toMatchObject({ venue_name: 'Oak Hill', assignments: [{ status: 'accepted' }] });
+    });
+
+    it('keeps the stored address of a renamed venue, with a hint', async () => {
+        await renderEditor(league, await createGame(league));
+
+        await typeText('Venue', 'Oak Hill');
+
+        expect(await screen.findByText('This is the address of Riverside Park.')).toBeOnTheScreen();
+        expect(screen.getByLabelText('Address')).toHaveDisplayValue('1200 River Rd, Fairview');
     });
 
     it('removes a slot', async () => {
@@ -184,7 +188,7 @@ describe('two assigners editing one game', () => {
         return game;
     }
 
-    it('tells the second one, keeps the form and overwrites nothing', async () => {
+    it('refuses the second save without losing either version', async () => {
         const game = await saveAfterOtherAssigner();
 
         expect(screen.getByText('Riverside Park → Oak Hill')).toBeOnTheScreen();

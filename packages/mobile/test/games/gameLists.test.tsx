@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { screen, waitFor } from '@testing-library/react-native';
 import { readCache } from '../../src/services/cache';
-import { formatLongDate } from '../../src/utils/timeFormat';
+import { formatDate, formatLongDate } from '../../src/utils/timeFormat';
 import { createRefereeSlot, getFutureDate, getFutureStart } from '../support/games';
 import { createGame, createLeague, getTimeInHours, type TestLeague } from '../support/league';
 import { createPastGame, getPastDate } from '../support/pay';
@@ -52,6 +52,16 @@ describe('dashboard', () => {
         await createPastGame(league);
         await renderApp({ user: league.assigner });
         expect(await screen.findByText('Needs completion: 1 game')).toBeOnTheScreen();
+    });
+
+    it('opens auto-assign at an open slot that is beyond the first page', async () => {
+        await Promise.all(Array.from({ length: 60 }, () => createGame(league, { starts_at: getFutureStart(2), slots: [] })));
+        await createOpenGame({ starts_at: getFutureStart(3) });
+        await renderApp({ user: league.assigner });
+
+        await pressControl('Auto-assign');
+
+        expect(await screen.findByLabelText('Proposed: 1')).toBeOnTheScreen();
     });
 
     it('reminds the pending officials', async () => {
@@ -132,6 +142,12 @@ describe('games tab', () => {
         await renderSeason();
         await pressControl('Auto-assign');
         expect((await screen.findAllByText(/Dana Ortiz|Marcus Bell/))[0]).toBeOnTheScreen();
+    });
+
+    it('starts a new game on the picked day', async () => {
+        await renderApp({ user: league.assigner, path: `/games?date=${getFutureDate(0)}` });
+        await pressControl('New game');
+        expect(await screen.findByRole('button', { name: `Date: ${formatDate(getFutureDate(0))}` })).toBeOnTheScreen();
     });
 
     it('exports the games as a CSV file', async () => {

@@ -1,7 +1,6 @@
-import { request as sendRequest } from 'node:http';
 import { screen } from '@testing-library/react-native';
-import { API_URL, createLeague, type TestLeague } from '../support/league';
-import { startMockServer } from '../support/mockServer';
+import { createLeague, type TestLeague } from '../support/league';
+import { startLossyProxy } from '../support/lossyProxy';
 import { createDraft, createIssuedStub, createLine, createWorkedGame, getPastDate, getPastStart, listStubs } from '../support/pay';
 import { pickDateTime, pressControl, renderApp, typeText } from '../support/renderApp';
 
@@ -11,25 +10,6 @@ beforeEach(async () => {
     league = await createLeague();
     await createWorkedGame(league);
 });
-
-/** Forwards requests to the real server, and drops the first response to a POST whose path ends with `pathSuffix`. */
-function startDroppingProxy(pathSuffix: string) {
-    let hasDropped = false;
-    return startMockServer((request, response) => {
-        const { method, headers, url } = request;
-        const upstreamRequest = sendRequest(API_URL + url, { method, headers }, (upstreamResponse) => {
-            if (!hasDropped && method === 'POST' && url.endsWith(pathSuffix)) {
-                hasDropped = true;
-                upstreamResponse.resume();
-                response.destroy();
-                return;
-            }
-            upstreamResponse.pipe(response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers));
-        });
-        upstreamRequest.on('upgrade', (_upgradeResponse, socket) => socket.destroy());
-        request.pipe(upstreamRequest);
-    });
-}
 
 async function openEditor(services = {}) {
     await renderApp({ user: league.assigner, path: `/stub-editor?userId=${league.official.id}`, services });
@@ -67,7 +47,7 @@ describe('the stub editor', () => {
 
         await pressControl('Save draft');
 
-        await screen.findByText('Draft saved');
+        await screen.findByText('Draft saved.');
         expect(await listStubs(league, 'draft')).toMatchObject([{ net_cents: 5500 }]);
     });
 
@@ -93,24 +73,51 @@ describe('the stub editor', () => {
         expect(await listStubs(league, 'issued')).toEqual([]);
     });
 
-    it('points out an unpaid game before the period, and includes it on request', async () => {
+    async function startPeriodAfterEarlierGame() {
         await createWorkedGame(league, { starts_at: getPastStart(9) });
         await openEditor();
-
         await pickDateTime(/^From/, getPastDate(5));
         await screen.findByText('1 unpaid game before this period: $45.00');
+    }
+
+    it('omits an unpaid game before the period, with a warning', async () => {
+        await startPeriodAfterEarlierGame();
+
         expect(screen.getByLabelText('Net pay: $45.00')).toBeOnTheScreen();
+    });
+
+    it('includes an unpaid game before the period on request', async () => {
+        await startPeriodAfterEarlierGame();
+
         await pressControl('Include');
 
         expect(await screen.findByLabelText('Net pay: $90.00')).toBeOnTheScreen();
     });
 
-    it('points out a game that was left off', async () => {
+    it('keeps a game left off when the period changes', async () => {
+        await startPeriodAfterEarlierGame();
+        await pressControl(/^Leave off/);
+
+        await pressControl('Include');
+
+        expect(await screen.findByLabelText('Net pay: $45.00')).toBeOnTheScreen();
+    });
+
+    it('warns of a game that was left off', async () => {
         await openEditor();
 
         await pressControl(/^Leave off/);
 
         expect(await screen.findByText('1 unpaid game not on this stub: $45.00')).toBeOnTheScreen();
+    });
+
+    it('restores a game that was left off on request', async () => {
+        await openEditor();
+        await pressControl(/^Leave off/);
+
+        await pressControl(/^Add$/);
+
+        expect(await screen.findByLabelText('Net pay: $45.00')).toBeOnTheScreen();
     });
 
     it('deletes a draft after confirmation', async () => {
@@ -120,23 +127,32 @@ describe('the stub editor', () => {
         await pressControl('Delete draft');
         await pressControl('Delete');
 
-        await screen.findByText('Draft deleted');
+        await screen.findByText('Draft deleted.');
         expect(await listStubs(league, 'draft')).toEqual([]);
     });
 
-    it('keeps the form when the draft changed elsewhere, until it is reloaded', async () => {
+    async function saveAfterOtherAssigner() {
         const draft = await createDraft(league);
         await openEditor();
         await addLine('Fee', 'Travel', '1000');
         await league.assigner.send('PUT', `/stubs/${draft.id}`, { ...draft, lines: [createLine('fee', 'Clinic', 700)] });
-
         await pressControl('Save draft');
         await screen.findByText(/^This draft has changed/);
+    }
+
+    it('refuses to overwrite a draft that changed elsewhere', async () => {
+        await saveAfterOtherAssigner();
+
         expect(screen.getByDisplayValue('Travel')).toBeOnTheScreen();
+        expect(await listStubs(league, 'draft')).toMatchObject([{ net_cents: 700 }]);
+    });
+
+    it('reloads a draft that changed elsewhere on request', async () => {
+        await saveAfterOtherAssigner();
+
         await pressControl('Reload');
 
         expect(await screen.findByDisplayValue('Clinic')).toBeOnTheScreen();
-        expect(await listStubs(league, 'draft')).toMatchObject([{ net_cents: 700 }]);
     });
 
     it('stores a draft again that was deleted elsewhere', async () => {
@@ -148,7 +164,7 @@ describe('the stub editor', () => {
         await screen.findByText(/^This draft was deleted elsewhere/);
         await pressControl('Save draft');
 
-        await screen.findByText('Draft saved');
+        await screen.findByText('Draft saved.');
         expect(await listStubs(league, 'draft')).toMatchObject([{ net_cents: 4500 }]);
     });
 
@@ -172,12 +188,12 @@ describe('the stub editor', () => {
         await pressControl('Issue');
         await pressControl('Issue stub');
 
-        await screen.findByText('Stub issued to Dana Ortiz');
+        await screen.findByText('Stub issued to Dana Ortiz.');
         expect(await listStubs(league, 'issued')).toMatchObject([{ net_cents: 1200 }, { net_cents: 4500 }]);
     });
 
     it('stores one draft with the current lines when Retry follows a lost response', async () => {
-        await openEditor({ apiUrl: await startDroppingProxy('/stubs') });
+        await openEditor({ apiUrl: await startLossyProxy('/stubs') });
         await addLine('Fee', 'Travel', '1000');
         await pressControl('Save draft');
         await screen.findByRole('button', { name: 'Retry' });
@@ -185,12 +201,12 @@ describe('the stub editor', () => {
 
         await pressControl('Retry');
 
-        await screen.findByText('Draft saved');
+        await screen.findByText('Draft saved.');
         expect(await listStubs(league, 'draft')).toMatchObject([{ net_cents: 6500 }]);
     });
 
     it('issues one stub when Retry follows a lost response', async () => {
-        await openEditor({ apiUrl: await startDroppingProxy('/issue') });
+        await openEditor({ apiUrl: await startLossyProxy('/issue') });
         await pressControl('Issue');
         await pressControl('Issue stub');
 

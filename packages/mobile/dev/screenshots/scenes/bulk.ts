@@ -1,13 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from 'playwright-core';
-import type { GameDetail, Membership, OfficiatingRole, Organization } from '../../../src/state/api/endpoints.generated';
+import type { GameDetail } from '../../../src/state/api/endpoints.generated';
 import type { DevServer } from '../devServer';
 import { createStateScenes, failRequests, type Scene, type SceneContext, stallRequests, tapControl } from '../scene';
+import { addOfficial, createOrganization, createRole, LONG_NAME, LONG_VENUE } from '../sceneData';
 
 const NEXT_YEAR = new Date().getFullYear() + 1;
 const GAME_DATE = `${NEXT_YEAR}-04-17`;
-const LONG_NAME = 'Maximiliana Featherstonehaugh-Wolfeschlegelstein de la Fuente';
-const LONG_VENUE = 'Northwestern Consolidated Regional Athletic Complex and Park';
 
 const STORED_GAMES = [
     {
@@ -34,21 +32,11 @@ const ROSTER = `Ana Peña <pena@example.com>\nLuis Peña <pena@example.com>\nben
 
 /** An organization with three officials and three games of two open slots each. */
 async function createAssigner(server: DevServer): Promise<string> {
-    const email = `${randomUUID()}@example.com`;
-    const api = await server.signIn(email, 'Alex Rivera');
-    const organization = { name: 'Valley Youth Soccer', currency: 'USD', timezone: 'America/Los_Angeles' };
-    const { id: org_id } = await api.send<Organization>('POST', '/organizations', organization);
-    const slots = [];
-    for (const name of ['Referee', 'Linesman']) {
-        const role = await api.send<OfficiatingRole>('POST', '/officiating-roles', { org_id, name, base_rate_cents: 4500 });
-        slots.push({ officiating_role_id: role.id });
-    }
-    for (const name of ['Dana Ortiz', 'Marcus Bell', LONG_NAME]) {
-        const officialEmail = `${randomUUID()}@example.com`;
-        const invite = await api.send<Membership>('POST', '/memberships', { org_id, email: officialEmail, role: 'official' });
-        const official = await server.signIn(officialEmail, name);
-        await official.send('POST', `/memberships/${invite.id}/accept`);
-    }
+    const context = await createOrganization(server);
+    const { api, orgId: org_id, email } = context;
+    const roles = [await createRole(context, 'Referee'), await createRole(context, 'Linesman')];
+    const slots = roles.map((role) => ({ officiating_role_id: role.id }));
+    for (const name of ['Dana Ortiz', 'Marcus Bell', LONG_NAME]) await addOfficial(context, name);
     for (const { hour, ...game } of STORED_GAMES) {
         await api.send('POST', '/games', {
             ...game,

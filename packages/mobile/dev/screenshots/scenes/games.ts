@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from 'playwright-core';
-import type { GameDetail, GamePage, GameSummary, Membership, OfficiatingRole } from '../../../src/state/api/endpoints.generated';
-import type { DevServer } from '../devServer';
+import type { GameDetail, GamePage, GameSummary, Membership } from '../../../src/state/api/endpoints.generated';
 import {
     ACCOUNTS,
     createStateScenes,
@@ -12,24 +10,17 @@ import {
     stallRequests,
     tapControl,
 } from '../scene';
+import { createNewAssigner, createRole, LONG_LEAGUE, LONG_NAME, LONG_VENUE } from '../sceneData';
 
 const HOUR_MS = 3_600_000;
-const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Santa Cruz';
-const LONG_LEAGUE = 'Northern California Premier Championship Division Under 16';
-
-async function createOrganization(server: DevServer): Promise<string> {
-    const email = `${randomUUID()}@example.com`;
-    const api = await server.signIn(email);
-    await api.send('POST', '/organizations', { name: 'Harbor Hockey', currency: 'USD', timezone: 'America/Los_Angeles' });
-    return email;
-}
 
 /** Creates two consecutive games with 60-character names. The account itself has accepted the first one, whose id is returned. */
-async function createOwnGames({ api, orgId: org_id }: SceneContext): Promise<string> {
+async function createOwnGames(context: SceneContext): Promise<string> {
+    const { api, orgId: org_id } = context;
     const { email } = await api.send<{ email: string }>('PATCH', '/me', { display_name: LONG_NAME, notifications_enabled: false });
     const membership = await api.send<Membership>('POST', '/memberships', { org_id, email, role: 'official' });
     if (membership.status === 'invited') await api.send('POST', `/memberships/${membership.id}/accept`);
-    const role = await api.send<OfficiatingRole>('POST', '/officiating-roles', { org_id, name: 'Referee', base_rate_cents: 4500 });
+    const role = await createRole(context);
     const createGame = (hourCount: number): Promise<GameDetail> =>
         api.send('POST', '/games', {
             org_id,
@@ -38,7 +29,7 @@ async function createOwnGames({ api, orgId: org_id }: SceneContext): Promise<str
             league_event: LONG_LEAGUE,
             home_team: 'Real Sociedad de Fairview Heights',
             away_team: 'Northgate Wanderers Athletic Club',
-            venue_name: 'Fairview Municipal Recreation and Community Sports Complex',
+            venue_name: LONG_VENUE,
             venue_address: '1200 River Rd, Fairview, CA',
             slots: [{ officiating_role_id: role.id, user_id: api.session.userId }, { officiating_role_id: role.id }],
         });
@@ -49,7 +40,7 @@ async function createOwnGames({ api, orgId: org_id }: SceneContext): Promise<str
 }
 
 function createOwnScene(name: string, getPath: (gameId: string) => string, interact?: Scene['interact']): Scene {
-    return { name, account: createOrganization, path: async (context) => getPath(await createOwnGames(context)), interact };
+    return { name, account: createNewAssigner, path: async (context) => getPath(await createOwnGames(context)), interact };
 }
 
 function findGamePath(isMatch: (game: GameSummary) => boolean, suffix = ''): Scene['path'] {
@@ -89,13 +80,13 @@ export const scenes: Scene[] = [
     ...createStateScenes(dashboard, '/dashboard'),
     createVariant(dashboard, 'flagged', { interact: (page) => tapControl(page, /^Flagged/) }),
     createVariant(dashboard, 'remind', { interact: (page) => tapControl(page, 'Remind all pending') }),
-    createVariant(dashboard, 'checklist', { account: createOrganization }),
+    createVariant(dashboard, 'checklist', { account: createNewAssigner }),
     createOwnScene('dashboard-long-names', () => '/dashboard'),
 
     games,
     ...createStateScenes(games, '/games/days'),
     createVariant(games, 'next-day', { interact: (page) => tapControl(page, /3 games · 2 open slots/) }),
-    createVariant(games, 'empty', { account: createOrganization }),
+    createVariant(games, 'empty', { account: createNewAssigner }),
     createVariant(games, 'league-filter', { interact: (page) => tapControl(page, /^League$/) }),
     createVariant(games, 'open-slots', { interact: (page) => tapControl(page, /^Open slots$/) }),
     createVariant(games, 'no-matches', { interact: (page) => page.getByLabel(/^Search/).fill('zebras') }),
@@ -125,7 +116,7 @@ export const scenes: Scene[] = [
 
     newGame,
     createVariant(newGame, 'add-slot', { interact: (page) => tapControl(page, 'Add slot') }),
-    createVariant(newGame, 'no-roles', { account: createOrganization, interact: (page) => tapControl(page, 'Add slot') }),
+    createVariant(newGame, 'no-roles', { account: createNewAssigner, interact: (page) => tapControl(page, 'Add slot') }),
     createVariant(newGame, 'duration', { interact: (page) => tapControl(page, /^Duration/) }),
     createVariant(newGame, 'invalid', { interact: (page) => tapControl(page, 'Save game') }),
     createVariant(game, 'edit', { path: findGamePath(isFlaggedForDecline, '/edit'), isMain: true }),

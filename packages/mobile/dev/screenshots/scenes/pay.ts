@@ -3,9 +3,6 @@ import type { Page } from 'playwright-core';
 import type {
     GameDetail,
     GetSyncApiResponse,
-    Membership,
-    OfficiatingRole,
-    Organization,
     PayrollRowPage,
     PayStubPage,
     StubPreview,
@@ -13,11 +10,9 @@ import type {
 import type { ApiClient } from '../../apiClient';
 import type { DevServer } from '../devServer';
 import { ACCOUNTS, createStateScenes, goOffline, type Scene, type SceneContext, tapControl } from '../scene';
+import { addOfficial, createEmail, createNewAssigner, createOrganization, createRole, LONG_LEAGUE, LONG_NAME } from '../sceneData';
 
 const DAY_MS = 86_400_000;
-const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruz';
-const LONG_LEAGUE = 'Northern California Under-16 Girls Premier Invitational Cup';
-const OFFICIAL_NAMES = [LONG_NAME, 'Marcus Bell', 'Priya Nair'];
 
 interface SceneLeague {
     assigner: ApiClient;
@@ -28,27 +23,15 @@ interface SceneLeague {
     officials: ApiClient[];
 }
 
-async function createLeague(
-    server: DevServer,
-    currency = 'USD',
-    officialEmail = `${randomUUID()}@example.com`
-): Promise<SceneLeague> {
-    const assignerEmail = `${randomUUID()}@example.com`;
-    const assigner = await server.signIn(assignerEmail);
-    const settings = { name: `${LONG_LEAGUE} ${currency}`, currency, timezone: 'America/Los_Angeles' };
-    const { id: orgId } = await assigner.send<Organization>('POST', '/organizations', settings);
-    const role = { org_id: orgId, name: 'Referee', base_rate_cents: 24_500 };
-    const { id: roleId } = await assigner.send<OfficiatingRole>('POST', '/officiating-roles', role);
-    const officials: ApiClient[] = [];
-    for (const [index, name] of OFFICIAL_NAMES.entries()) {
-        const email = index === 0 ? officialEmail : `${randomUUID()}@example.com`;
-        const official = await server.signIn(email);
-        await official.send('PATCH', '/me', { display_name: name });
-        const { id } = await assigner.send<Membership>('POST', '/memberships', { org_id: orgId, email, role: 'official' });
-        await official.send('POST', `/memberships/${id}/accept`);
-        officials.push(official);
-    }
-    return { assigner, assignerEmail, officialEmail, orgId, roleId, officials };
+async function createLeague(server: DevServer, currency = 'USD', officialEmail = createEmail()): Promise<SceneLeague> {
+    const context = await createOrganization(server, { name: `${LONG_LEAGUE} ${currency}`, currency });
+    const { id: roleId } = await createRole(context, 'Referee', 24_500);
+    const officials = [
+        await addOfficial(context, LONG_NAME, officialEmail),
+        await addOfficial(context, 'Marcus Bell'),
+        await addOfficial(context, 'Priya Nair'),
+    ];
+    return { assigner: context.api, assignerEmail: context.email, officialEmail, orgId: context.orgId, roleId, officials };
 }
 
 /** All officials work the game, and the last of them never accepts it. */
@@ -82,10 +65,6 @@ async function createOwingLeague(server: DevServer): Promise<SceneLeague> {
 
 async function createOwingAssigner(server: DevServer): Promise<string> {
     return (await createOwingLeague(server)).assignerEmail;
-}
-
-async function createNewAssigner(server: DevServer): Promise<string> {
-    return (await createLeague(server)).assignerEmail;
 }
 
 async function createTwoCurrencyOfficial(server: DevServer): Promise<string> {

@@ -6,44 +6,13 @@ import { useOrganization } from '../../hooks/useOrganization';
 import { toApiFailure } from '../../services/apiFailure';
 import { useProposalQuery } from '../../state/proposals/proposalEndpoints';
 import { formatCount } from '../../utils/text';
-import { formatDateRange } from '../../utils/timeFormat';
-import { AppText, Button, EmptyState, HeaderCounts, HeaderPill, QueryState, Screen, ScreenScroll, StackHeader } from '../common';
+import { Button, EmptyState, QueryState, Screen, ScreenScroll } from '../common';
 import { type DateRange, DateRangeSheet } from './DateRangeSheet';
-import type { DraftSlot } from './proposalDraft';
+import { ProposalHeader } from './ProposalHeader';
 import { ProposalReview } from './ProposalReview';
 import { StaleProposalSheet } from './StaleProposalSheet';
 import { useApplyProposal } from './useApplyProposal';
 import { useProposalDraft } from './useProposalDraft';
-
-interface ProposalHeaderProps {
-    range: DateRange;
-    /** Undefined while there is no proposal. */
-    slots: DraftSlot[] | undefined;
-    onChangeRange: () => void;
-}
-
-function ProposalHeader({ range: { start_date, end_date }, slots, onChangeRange }: ProposalHeaderProps): ReactElement {
-    const rangeText = formatDateRange(start_date, end_date);
-    const userIds = slots?.flatMap((slot) => slot.official?.user_id ?? []) ?? [];
-    return (
-        <StackHeader
-            title="Auto-assign"
-            isForm
-            trailing={<HeaderPill label={rangeText} accessibilityLabel={`Days: ${rangeText}`} onPress={onChangeRange} />}
-        >
-            <AppText variant="secondary" color="onHeaderSecondary">
-                A proposal: nothing is sent until you offer it.
-            </AppText>
-            <HeaderCounts
-                counts={[
-                    { label: 'Proposed', value: slots && userIds.length, markColor: 'acceptedMark' },
-                    { label: 'Left open', value: slots && slots.length - userIds.length, markColor: 'pendingMark' },
-                    { label: 'Officials', value: slots && new Set(userIds).size },
-                ]}
-            />
-        </StackHeader>
-    );
-}
 
 export function AutoAssignScreen(): ReactElement {
     const { id: orgId, timezone } = useOrganization();

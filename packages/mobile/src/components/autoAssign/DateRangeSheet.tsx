@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { useNow } from '../../hooks/useNow';
 import { useOrganization } from '../../hooks/useOrganization';
+import { useToday } from '../../hooks/useToday';
 import { type AssignmentProposalRequest, useListGameDaysQuery } from '../../state/api/endpoints.generated';
 import { formatCount, joinDetails } from '../../utils/text';
-import { addToDate, getLocalDate } from '../../utils/time';
+import { addToDate } from '../../utils/time';
 import { formatDate } from '../../utils/timeFormat';
-import { Button, ButtonRow, ChipScroller, ChoiceChip, DateTimeField, Section, Sheet } from '../common';
+import { Button, ChipScroller, ChoiceChip, DateTimeField, FieldRow, Section, Sheet } from '../common';
 
 const MAX_DAY_COUNT = 31;
 const MAX_SUGGESTION_COUNT = 14;
@@ -27,7 +27,7 @@ function validateRange({ start_date, end_date }: DateRange): string | undefined 
 export function DateRangeSheet({ initialRange, onSubmit, onClose }: DateRangeSheetProps): ReactElement {
     const { id: orgId, timezone } = useOrganization();
     const [range, setRange] = useState(initialRange);
-    const { data } = useListGameDaysQuery({ orgId, startDate: getLocalDate(useNow(), timezone), hasOpenSlots: 'true' });
+    const { data } = useListGameDaysQuery({ orgId, startDate: useToday(timezone), hasOpenSlots: 'true' });
     const openDays = data?.days.slice(0, MAX_SUGGESTION_COUNT) ?? [];
     const error = validateRange(range);
 
@@ -55,7 +55,7 @@ export function DateRangeSheet({ initialRange, onSubmit, onClose }: DateRangeShe
                     </ChipScroller>
                 </Section>
             )}
-            <ButtonRow>
+            <FieldRow>
                 <DateTimeField mode="date" label="From" value={range.start_date} onChange={setStartDate} />
                 <DateTimeField
                     mode="date"
@@ -64,7 +64,7 @@ export function DateRangeSheet({ initialRange, onSubmit, onClose }: DateRangeShe
                     error={error}
                     onChange={(date) => setRange({ ...range, end_date: date })}
                 />
-            </ButtonRow>
+            </FieldRow>
             <Button label="Propose crews" disabled={error !== undefined} onPress={() => submitRange(range)} />
         </Sheet>
     );

@@ -5,8 +5,9 @@ import { formatNumber } from '../../utils/text';
 import { MINUTE_MS, toEpochMs } from '../../utils/time';
 import { ChipScroller, ChoiceChip, Notice } from '../common';
 import { OfficialPickerSheet, type PickerGame } from '../picker/OfficialPickerSheet';
+import { LoadList } from './LoadList';
 import { type DraftSlot, getDraftLoads } from './proposalDraft';
-import { LoadList, ProposalGameList } from './ProposalLists';
+import { ProposalGameList } from './ProposalGameList';
 import type { ProposalDraft } from './useProposalDraft';
 
 function toPickerGame({ game }: DraftSlot): PickerGame {

@@ -1,12 +1,10 @@
 import { useState } from 'react';
+import { useCloseForm } from '../../hooks/useCloseForm';
 import { useLatestRef } from '../../hooks/useLatestRef';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useSave } from '../../hooks/useSave';
-import { useToast } from '../../hooks/useToast';
 import type { ApiFailure } from '../../services/apiFailure';
 import { type AppliedProposal, useApplyAssignmentProposalMutation } from '../../state/api/endpoints.generated';
-import { navigateBack } from '../../utils/navigation';
 import { formatCount } from '../../utils/text';
 import { createProposalRows } from './proposalDraft';
 import type { ProposalDraft } from './useProposalDraft';
@@ -24,8 +22,7 @@ interface ProposalApplier {
 /** Offers the draft's slots, then leaves the screen. */
 export function useApplyProposal(draft: ProposalDraft): ProposalApplier {
     const { id: orgId } = useOrganization();
-    const showToast = useToast();
-    const allowLeaving = useLeaveGuard(draft.hasEdits);
+    const closeForm = useCloseForm(draft.hasEdits);
     const { save, isSaving } = useSave();
     const [sendProposal] = useApplyAssignmentProposalMutation();
     const [staleFailure, setStaleFailure] = useState<ApiFailure | null>(null);
@@ -37,9 +34,7 @@ export function useApplyProposal(draft: ProposalDraft): ProposalApplier {
     }
 
     function leaveScreen({ assigned_count, official_count }: AppliedProposal): void {
-        showToast(`Offered ${formatCount(assigned_count, 'slot')} to ${formatCount(official_count, 'official')}`);
-        allowLeaving();
-        navigateBack();
+        closeForm(`Offered ${formatCount(assigned_count, 'slot')} to ${formatCount(official_count, 'official')}.`);
     }
 
     function showRefusal(failure: ApiFailure): boolean {

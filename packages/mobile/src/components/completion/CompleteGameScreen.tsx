@@ -1,12 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { useCloseForm } from '../../hooks/useCloseForm';
 import { useLatestRef } from '../../hooks/useLatestRef';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useNow } from '../../hooks/useNow';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useSave } from '../../hooks/useSave';
-import { useToast } from '../../hooks/useToast';
 import { type GameDetail, useCompleteGameMutation, useGetGameQuery } from '../../state/api/endpoints.generated';
 import { formatVenue } from '../../utils/gameText';
 import { navigateBack } from '../../utils/navigation';
@@ -20,22 +19,17 @@ import { createCompletion, type CrewChoices, hasChangedChoices } from './crewCho
 
 function CompletionForm({ game }: { game: GameDetail }): ReactElement {
     const { timezone } = useOrganization();
-    const showToast = useToast();
     const { save, isSaving } = useSave();
     const [completeGame] = useCompleteGameMutation();
     const [choices, setChoices] = useState<CrewChoices>({});
-    const allowLeaving = useLeaveGuard(hasChangedChoices(game, choices));
+    const closeForm = useCloseForm(hasChangedChoices(game, choices));
     const isCorrection = game.status === 'completed';
     const submitRef = useLatestRef(submitCompletion);
 
     function submitCompletion(): void {
         void save({
             request: () => completeGame({ id: game.id, completeGameRequest: createCompletion(game, choices) }).unwrap(),
-            onSuccess: () => {
-                allowLeaving();
-                navigateBack();
-                showToast(isCorrection ? 'Correction saved' : 'Game marked complete');
-            },
+            onSuccess: () => closeForm(isCorrection ? 'Correction saved.' : 'Game marked complete.'),
             onRetry: () => submitRef.current(),
         });
     }

@@ -16,7 +16,7 @@ interface CrewChecklistProps {
     footer?: ReactNode;
 }
 
-/** A card that ticks who worked a game, and swaps in substitutes. */
+/** A card with a worked checkbox and a substitute picker for each slot. */
 export function CrewChecklist({ game, choices, onChange, header, footer }: CrewChecklistProps): ReactElement {
     const { currency } = useOrganization();
     const [swapSlotId, setSwapSlotId] = useState<string | null>(null);

@@ -1,12 +1,12 @@
 import type { Assignment, CompleteGameRequest, GameDetail } from '../../state/api/endpoints.generated';
 import { isHeldStatus } from '../games/slotStatus';
 
-export interface SubstituteChoice {
+interface SubstituteChoice {
     user_id: string;
     display_name: string;
 }
 
-/** Whether the slot's own official worked, or who worked in their place. */
+/** Whether the slot's own official worked, or the substitute who worked instead. */
 export type SlotChoice = boolean | SubstituteChoice;
 
 /** By assignment id. It holds only what the assigner changed, so a refetched game keeps these choices. */
@@ -17,7 +17,7 @@ export function isSubstitute(choice: SlotChoice): choice is SubstituteChoice {
 }
 
 /** A first completion starts with the accepted officials ticked, and a correction with those recorded as worked. */
-export function getDefaultChoice(game: GameDetail, slot: Assignment): boolean {
+function getDefaultChoice(game: GameDetail, slot: Assignment): boolean {
     return game.status === 'completed' ? slot.worked : slot.status === 'accepted';
 }
 

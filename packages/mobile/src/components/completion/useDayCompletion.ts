@@ -6,7 +6,7 @@ import { useOrganization } from '../../hooks/useOrganization';
 import { useSave } from '../../hooks/useSave';
 import { useToast } from '../../hooks/useToast';
 import { type CompleteGamesResult, type GameDetail, useCompleteGamesMutation } from '../../state/api/endpoints.generated';
-import { sumBy } from '../../state/pay/payTotals';
+import { sumBy } from '../../utils/numbers';
 import { formatCount } from '../../utils/text';
 import { countWorkedSlots, createCompletion, type CrewChoices, hasChangedChoices } from './crewChoices';
 
@@ -33,13 +33,13 @@ function describeDay(games: GameDetail[], choicesByGameId: ChoicesByGameId): str
 }
 
 function describeResult({ game_count, unconfirmed_count }: CompleteGamesResult): string {
-    const text = `${formatCount(game_count, 'game')} marked complete`;
+    const text = `${formatCount(game_count, 'game')} marked complete.`;
     return unconfirmed_count > 0
-        ? `${text}. ${formatCount(unconfirmed_count, 'official is', 'officials are')} asked to confirm.`
+        ? `${text} ${formatCount(unconfirmed_count, 'official is', 'officials are')} asked to confirm.`
         : text;
 }
 
-/** The ticks of the completion screen, which outlast a change of day, and the requests that store them for `games`. */
+/** The choices of the completion screen, which persist when the day changes, and the requests that store them for `games`. */
 export function useDayCompletion(games: GameDetail[]): DayCompletion {
     const { id: orgId } = useOrganization();
     const confirm = useConfirm();

@@ -1,24 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useOrganization } from '../../hooks/useOrganization';
 import type { Dashboard } from '../../state/api/endpoints.generated';
 import { formatCount } from '../../utils/text';
-import { getLocalDate } from '../../utils/time';
 import { ChipScroller, ChoiceChip, Notice } from '../common';
-import { isOpenStatus } from '../games/slotStatus';
+import { useOpenAutoAssign } from './useOpenAutoAssign';
 import { useRemindPending } from './useRemindPending';
 
-/** The shortcuts that the counts call for. */
+/** The shortcuts that apply to the dashboard's counts. */
 export function DashboardActions({ dashboard }: { dashboard: Dashboard }): ReactElement {
-    const { timezone } = useOrganization();
+    const openAutoAssign = useOpenAutoAssign();
     const remindPending = useRemindPending();
-    const { counts, games, needs_completion_count } = dashboard;
+    const { counts, needs_completion_count } = dashboard;
     const hasOpenSlots = counts.declined + counts.unfilled > 0;
-
-    function openAutoAssign(): void {
-        const firstOpenGame = games.items.find((game) => game.slot_statuses.some(isOpenStatus));
-        router.push(`/auto-assign?date=${getLocalDate(firstOpenGame?.starts_at ?? Date.now(), timezone)}`);
-    }
 
     return (
         <>

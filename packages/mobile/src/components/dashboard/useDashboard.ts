@@ -40,7 +40,7 @@ function useCachedDashboard(orgId: string, latest: Dashboard | undefined): Dashb
     return latest ?? (cached?.orgId === orgId ? cached.dashboard : undefined);
 }
 
-/** The counts and the games that match `filter`. Until the server has answered, both come from the last dashboard. */
+/** The counts and the games that match `filter`. Until the server responds, both come from the cache. */
 export function useDashboard(orgId: string, filter: DashboardFilter): DashboardData {
     const unfilteredQuery = useDashboardPagesInfiniteQuery({ org_id: orgId, filter: 'all' });
     const query = useDashboardPagesInfiniteQuery({ org_id: orgId, filter });

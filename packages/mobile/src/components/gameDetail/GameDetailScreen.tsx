@@ -5,20 +5,7 @@ import { type GameDetail, useGetGameQuery } from '../../state/api/endpoints.gene
 import { formatCount } from '../../utils/text';
 import { toEpochMs } from '../../utils/time';
 import { VenueCard } from '../assignment/VenueCard';
-import {
-    AppText,
-    Button,
-    ButtonRow,
-    Card,
-    ListRow,
-    Notice,
-    QueryState,
-    RowCard,
-    Screen,
-    ScreenScroll,
-    Section,
-    StackHeader,
-} from '../common';
+import { AppText, Button, ButtonRow, Card, ListRow, Notice, QueryScreen, RowCard, Screen, ScreenScroll, Section } from '../common';
 import { isOpenStatus } from '../games/slotStatus';
 import { CancelGameSheet } from './CancelGameSheet';
 import { CrewStatusSection } from './CrewStatusSection';
@@ -82,11 +69,5 @@ export function GameDetailScreen(): ReactElement {
     const { id } = useLocalSearchParams<{ id: string }>();
     const query = useGetGameQuery({ id });
     if (query.currentData) return <LoadedGame key={id} game={query.currentData} />;
-    return (
-        <Screen header={<StackHeader title="Game" />}>
-            <ScreenScroll>
-                <QueryState query={query} />
-            </ScreenScroll>
-        </Screen>
-    );
+    return <QueryScreen title="Game" query={query} />;
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useOrganization } from '../../hooks/useOrganization';
 import type { GameDetail } from '../../state/api/endpoints.generated';
-import { formatClockTime, formatDate } from '../../utils/timeFormat';
+import { formatClockTime, formatDate, formatDuration } from '../../utils/timeFormat';
 import { AppText, Button, ListRow, RowCard, Sheet } from '../common';
-import { formatDuration } from './DurationField';
 import { type DetailName, getChangedDetailNames, hasCrewChanges } from './gameChanges';
 import { type FormSlot, type GameFormValues, toFormValues } from './gameForm';
 

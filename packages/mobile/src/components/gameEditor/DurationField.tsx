@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { layout } from '../../styles/layout';
+import { formatDuration } from '../../utils/timeFormat';
 import { Button, ChoiceChip, FormTextField, PressableField, Sheet } from '../common';
 
 const COMMON_DURATIONS_MIN = [45, 60, 75, 90, 120, 180];
@@ -11,10 +12,6 @@ const MAX_DURATION_MIN = 600;
 interface DurationFieldProps {
     value: number;
     onChange: (durationMin: number) => void;
-}
-
-export function formatDuration(durationMin: number): string {
-    return `${durationMin} min`;
 }
 
 function validateDuration(text: string): true | string {

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -37,6 +37,7 @@ function getTitle(game: GameDetail | undefined): string {
 
 export function GameEditor({ initialValues, latestGame }: GameEditorProps): ReactElement {
     const { id: orgId, timezone } = useOrganization();
+    const navigation = useNavigation();
     const showToast = useToast();
     const { save, isSaving } = useSave();
     const form = useForm({ defaultValues: initialValues });
@@ -57,8 +58,10 @@ export function GameEditor({ initialValues, latestGame }: GameEditorProps): Reac
     function leaveEditor(savedGame: GameDetail): void {
         showToast('Game saved.');
         allowLeaving();
+        // The user may have left during a slow save.
+        if (!navigation.isFocused()) return;
         if (!baseGame) return router.replace(`/game/${savedGame.id}`);
-        // Otherwise the saved version would show as a conflict while the screen slides away.
+        // Otherwise the saved version would show as a conflict during the closing animation.
         setBaseGame(savedGame);
         navigateBack();
     }

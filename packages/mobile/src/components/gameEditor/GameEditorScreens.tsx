@@ -7,19 +7,9 @@ import { useGetGameQuery } from '../../state/api/endpoints.generated';
 import { useAppSelector } from '../../state/hooks';
 import { selectActiveRoles } from '../../state/rates/roleSelectors';
 import { addToDate } from '../../utils/time';
-import { QueryState, type QueryStatus, Screen, ScreenScroll, StackHeader } from '../common';
+import { QueryScreen } from '../common';
 import { GameEditor } from './GameEditor';
 import { createDuplicateValues, createEmptyValues, toFormValues } from './gameForm';
-
-function UnloadedEditor({ title, query }: { title: string; query: QueryStatus }): ReactElement {
-    return (
-        <Screen header={<StackHeader isForm title={title} />}>
-            <ScreenScroll>
-                <QueryState query={query} />
-            </ScreenScroll>
-        </Screen>
-    );
-}
 
 /** Takes the parameter `date` (YYYY-MM-DD, by default tomorrow), or `sourceId` for the game to duplicate. */
 export function NewGameScreen(): ReactElement {
@@ -30,7 +20,7 @@ export function NewGameScreen(): ReactElement {
     const query = useGetGameQuery(sourceId ? { id: sourceId } : skipToken);
 
     if (!sourceId) return <GameEditor initialValues={createEmptyValues(date ? validDate : addToDate(validDate, 1, 'day'))} />;
-    if (!query.data) return <UnloadedEditor title="New game" query={query} />;
+    if (!query.data) return <QueryScreen isForm title="New game" query={query} />;
     return <GameEditor initialValues={createDuplicateValues(query.data, activeRoles, timezone)} />;
 }
 
@@ -39,6 +29,6 @@ export function EditGameScreen(): ReactElement {
     const { timezone } = useOrganization();
     const query = useGetGameQuery({ id });
     const game = query.currentData;
-    if (!game) return <UnloadedEditor title="Edit game" query={query} />;
+    if (!game) return <QueryScreen isForm title="Edit game" query={query} />;
     return <GameEditor key={id} initialValues={toFormValues(game, timezone)} latestGame={game} />;
 }

@@ -5,6 +5,7 @@ import { type LeagueTemplate, useGetGameSuggestionsQuery, useListLeagueTemplates
 import { useAppSelector } from '../../state/hooks';
 import { selectActiveRoles } from '../../state/rates/roleSelectors';
 import { requireText } from '../../utils/forms';
+import { MAX_NAME_LENGTH } from '../../utils/limits';
 import { TextField } from '../common';
 import { createUnfilledSlots, findTemplate, type GameForm } from './gameForm';
 import { SuggestionChips } from './SuggestionChips';
@@ -19,7 +20,7 @@ export function LeagueField({ form }: { form: GameForm }): ReactElement {
     const { value, onChange, ref: registerInput } = field;
 
     function applyTemplate(template: LeagueTemplate): void {
-        // A template never takes an official off the game.
+        // Applying a template would remove the assigned officials.
         if (form.getValues('slots').some((slot) => slot.user_id)) return;
         form.setValue('duration_min', template.duration_min, { shouldDirty: true });
         form.setValue('slots', createUnfilledSlots(template.crew_role_ids, activeRoles), { shouldDirty: true });
@@ -40,7 +41,7 @@ export function LeagueField({ form }: { form: GameForm }): ReactElement {
                 onChangeText={changeLeague}
                 onInputRef={registerInput}
                 error={fieldState.error?.message}
-                maxLength={120}
+                maxLength={MAX_NAME_LENGTH}
                 autoCapitalize="words"
                 autoCorrect={false}
             />

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useOrganization } from '../../hooks/useOrganization';
-import { useGetGameSuggestionsQuery } from '../../state/api/endpoints.generated';
+import { type GameSuggestions, useGetGameSuggestionsQuery } from '../../state/api/endpoints.generated';
 import { FormTextField, TextField } from '../common';
 import { type GameForm, isSameName } from './gameForm';
 import { SuggestionChips } from './SuggestionChips';
+
+type Venue = GameSuggestions['venues'][number];
 
 export function VenueFields({ form }: { form: GameForm }): ReactElement {
     const { id: orgId } = useOrganization();
@@ -12,9 +14,21 @@ export function VenueFields({ form }: { form: GameForm }): ReactElement {
     const { field, fieldState } = useController({ control: form.control, name: 'venue_name' });
     const { value, onChange } = field;
 
+    const address = useWatch({ control: form.control, name: 'venue_address' });
+    const findVenue = (text: string): Venue | undefined => venues.find(({ name }) => isSameName(name, text));
+    const venue = findVenue(value);
+    const addressVenue = address === '' ? undefined : venues.find((other) => other.address === address);
+
+    function setAddress(newAddress: string): void {
+        form.setValue('venue_address', newAddress, { shouldDirty: true });
+    }
+
     function changeVenue(text: string): void {
-        const venue = venues.find(({ name }) => isSameName(name, text));
-        if (venue && !isSameName(text, value)) form.setValue('venue_address', venue.address, { shouldDirty: true });
+        const newVenue = findVenue(text);
+        // Typing "Park North" matches "Park" first, whose address must not remain.
+        const isAddressAutofilled = address === venue?.address && address !== form.formState.defaultValues?.venue_address;
+        if (newVenue && newVenue !== venue) setAddress(newVenue.address);
+        else if (!newVenue && isAddressAutofilled) setAddress('');
         onChange(text);
     }
 
@@ -38,6 +52,7 @@ export function VenueFields({ form }: { form: GameForm }): ReactElement {
                 control={form.control}
                 name="venue_address"
                 label="Address"
+                hint={addressVenue && !venue ? `This is the address of ${addressVenue.name}.` : undefined}
                 maxLength={300}
                 autoCapitalize="words"
                 autoComplete="off"

@@ -27,7 +27,9 @@ function mergeSlots(baseSlots: FormSlot[], editedSlots: FormSlot[], storedSlots:
         if (!isSameSlot(storedSlot, findSlot(baseSlots))) return storedSlot;
         return findSlot(editedSlots) ?? [];
     });
-    return [...keptSlots, ...editedSlots.filter((slot) => slot.assignment_id === null)];
+    // After a lost response, the stored crew already has the officials that the form added.
+    const isStored = (slot: FormSlot): boolean => slot.user_id !== null && keptSlots.some((keptSlot) => isSameSlot(slot, keptSlot));
+    return [...keptSlots, ...editedSlots.filter((slot) => slot.assignment_id === null && !isStored(slot))];
 }
 
 /** A three-way merge: applies the changes from `base` to `edited` to the newer values `stored`. */

@@ -44,7 +44,7 @@ export interface GameFormValues extends Record<TextFieldName, string>, WallClock
 }
 
 export type GameForm = UseFormReturn<GameFormValues>;
-export type GameContent = Omit<CreateGameRequest, 'id' | 'org_id'>;
+type GameContent = Omit<CreateGameRequest, 'id' | 'org_id'>;
 
 export function createUnfilledSlot(role: Pick<SyncRole, 'id' | 'name'>): FormSlot {
     return {

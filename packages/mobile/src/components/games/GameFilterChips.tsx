@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useGetGameSuggestionsQuery } from '../../state/api/endpoints.generated';
+import { compareNames } from '../../utils/text';
 import { ChipScroller, ChoiceChip, type IconName, OptionSheet } from '../common';
 
 export interface GameFilters {
@@ -20,7 +21,7 @@ interface NameFilterProps {
 
 function NameFilter({ label, icon, allLabel, names, value, onChange }: NameFilterProps): ReactElement {
     const [isOpen, setIsOpen] = useState(false);
-    const sortedNames = [...names].sort((first, second) => first.localeCompare(second));
+    const sortedNames = [...names].sort(compareNames);
     const options = [{ value: undefined, label: allLabel }, ...sortedNames.map((name) => ({ value: name, label: name }))];
     return (
         <>

@@ -1,12 +1,11 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDateParam } from '../../hooks/useDateParam';
-import { useNow } from '../../hooks/useNow';
 import { useOrganization } from '../../hooks/useOrganization';
+import { useToday } from '../../hooks/useToday';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/theme';
-import { getLocalDate } from '../../utils/time';
 import { EmptyState, Fab, Screen, SearchField } from '../common';
 import { TabHeader } from '../shell/TabHeader';
 import { DayHeading } from './DayHeading';
@@ -34,7 +33,8 @@ function NoGames({ isFiltered }: { isFiltered: boolean }): ReactElement {
 
 export function GamesScreen(): ReactElement {
     const { timezone } = useOrganization();
-    const today = getLocalDate(useNow(), timezone);
+    const today = useToday(timezone);
+    const { date: dateParam } = useLocalSearchParams<{ date?: string }>();
     const pickedDate = useDateParam(timezone);
     const [searchText, setSearchText] = useState('');
     const [filters, setFilters] = useState<GameFilters>({});
@@ -67,10 +67,7 @@ export function GamesScreen(): ReactElement {
                 renderDayHeading={renderDayHeading}
                 empty={<NoGames isFiltered={isFiltered} />}
             />
-            <Fab
-                label="New game"
-                onPress={() => router.push(pickedDate !== today ? `/game/new?date=${pickedDate}` : '/game/new')}
-            />
+            <Fab label="New game" onPress={() => router.push({ pathname: '/game/new', params: { date: dateParam } })} />
         </Screen>
     );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../styles/theme';
 import { type Action, AppText, Icon, type IconName, Touchable } from '../common';
-import { useGameExport } from '../imports/useGameExport';
+import { useGameExport } from './useGameExport';
 
 function HeaderButton({ icon, label, onPress }: Action & { icon: IconName }): ReactElement {
     return (

@@ -5,6 +5,7 @@ import type { GameImportTemplate } from '../../state/api/endpoints.generated';
 import { useAppSelector } from '../../state/hooks';
 import { selectActiveRoles } from '../../state/rates/roleSelectors';
 import { requireText } from '../../utils/forms';
+import { MAX_NAME_LENGTH } from '../../utils/limits';
 import { Button, FormTextField, Section, Sheet } from '../common';
 import { DurationField } from '../gameEditor/DurationField';
 import { CrewCountEditor } from '../rates/CrewCountEditor';
@@ -45,7 +46,7 @@ export function CrewSheet({ initialValue, isDefault, onSubmit, onClose }: CrewSh
                     label="League for rows that have none"
                     rules={requireText('Enter a league or event.')}
                     autoCapitalize="words"
-                    maxLength={120}
+                    maxLength={MAX_NAME_LENGTH}
                 />
             )}
             {roles.length > 0 && (

@@ -21,7 +21,7 @@ function renderOpenDay({ date, game_count, canceled_count, open_slot_count }: Ga
     );
 }
 
-/** The outcome of a stored import, leading on to its games and to the days that need officials. */
+/** The outcome of a stored import, with links to its games and to the days that need officials. */
 export function GameImportSummary({ result }: { result: GameImportResult }): ReactElement {
     const { id: orgId, timezone } = useOrganization();
     const now = useNow();

@@ -8,7 +8,7 @@ import { formatCount, joinDetails } from '../../utils/text';
 import { HeaderCounts, Notice, Screen } from '../common';
 import { ColumnSheet } from './ColumnMapping';
 import { CrewSheet } from './CrewSheet';
-import { DateSheet } from './DateOptions';
+import { DateSheet } from './DateSheet';
 import { createGameSections, type GameImportSession, getDefaultTemplate, type OpenSheet } from './gameSections';
 import { ImportHeader, type RestartAction } from './ImportHeader';
 import { describeTimezone, formatConfirmLabel, GAME_FIELD_LABELS, GAME_IMPORT_TITLE } from './importText';

@@ -58,7 +58,7 @@ function FailureContent({
     return <EmptyState icon="file-alert-outline" title="Can’t import this" message={fields?.[0]?.message ?? failure.message} />;
 }
 
-/** An import that has no preview to show: it is being read, was refused, needs an answer, or is being saved. */
+/** An import that has no preview to show: it is being read, was refused, needs an option, or is being saved. */
 export function ImportStatusScreen(props: ImportStatusScreenProps): ReactElement {
     const { title, sourceName, savingTitle, session, restartAction } = props;
     const { failure, isSaving, isReading } = session;

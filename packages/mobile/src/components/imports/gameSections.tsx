@@ -7,13 +7,12 @@ import type {
 import { formatVenue } from '../../utils/gameText';
 import { formatCount, formatNumber, joinDetails } from '../../utils/text';
 import { getLocalDate } from '../../utils/time';
-import { formatDateRange } from '../../utils/timeFormat';
+import { formatDateRange, formatDuration } from '../../utils/timeFormat';
 import { AppText, ListRow, Tag } from '../common';
 import { formatCrew, type NamedRole } from '../rates/crew';
 import { ChangedGameRow } from './ChangedGameRow';
 import { formatColumnSummary } from './ColumnMapping';
-import { DATE_ORDER_OPTIONS } from './DateOptions';
-import { formatGameDetails, formatGameTitle, formatRowNumber } from './importText';
+import { DATE_ORDER_OPTIONS, formatGameDetails, formatGameTitle, formatRowNumber } from './importText';
 import { createProblemSection, createSection, createSkippedSection, type PreviewSection } from './PreviewList';
 import type { ImportSession } from './useImportSession';
 
@@ -39,7 +38,7 @@ export function getDefaultTemplate({ defaults }: GameImportResult, options: Game
 }
 
 function formatTemplate(template: GameImportTemplate, roles: NamedRole[]): string {
-    return joinDetails(formatCrew(template.crew_role_ids, roles), `${template.duration_min} min`);
+    return joinDetails(formatCrew(template.crew_role_ids, roles), formatDuration(template.duration_min));
 }
 
 function formatDateSummary(reading: GameImportReading, timezone: string): string {
@@ -75,7 +74,7 @@ function createReadingSection({ preview, session, roles, timezone, openSheet }: 
 
 function createChangedSection({ preview, session, timezone }: SectionContext): PreviewSection {
     const rows = preview.rows.filter((row) => row.outcome === 'updated' || row.is_excluded);
-    // A change that costs an official their slot must not be hidden in the collapsed part.
+    // Rows that reopen a slot come first, so that the collapsed section shows them.
     rows.sort((first, second) => (second.reopened_slots?.length ?? 0) - (first.reopened_slots?.length ?? 0));
     return createSection('Changed', rows, (row) => (
         <ChangedGameRow

@@ -1,5 +1,6 @@
 import timezones from '@vvo/tzdb/raw-time-zones.json';
 import type {
+    DateOrder,
     GameImportChange,
     GameImportColumns,
     GameImportReading,
@@ -10,6 +11,7 @@ import { formatTeams } from '../../utils/gameText';
 import { formatCount, formatNumber, joinDetails } from '../../utils/text';
 import { getLocalDate } from '../../utils/time';
 import { formatDateTime, formatTime } from '../../utils/timeFormat';
+import type { Option } from '../common';
 
 export const GAME_IMPORT_TITLE = 'Import games';
 
@@ -31,8 +33,13 @@ export const GAME_FIELD_LABELS: Record<keyof GameImportColumns, string> = {
     notes: 'Notes',
 };
 
+export const DATE_ORDER_OPTIONS: Option<DateOrder>[] = [
+    { value: 'mdy', label: 'Month first', description: '3/4 is March 4' },
+    { value: 'dmy', label: 'Day first', description: '3/4 is April 3' },
+];
+
 export interface ChangeText {
-    /** Null where the values speak for themselves. */
+    /** Null if the values need no label. */
     label: string | null;
     oldText: string | null;
     newText: string;

@@ -7,7 +7,7 @@ import { type ApiFailure, toApiFailure } from '../../services/apiFailure';
 import type { RosterImportOptions } from '../../state/api/endpoints.generated';
 import type { ImportRequest } from '../../state/imports/importRequests';
 
-// Each preview uploads the file again, so a run of corrections is sent once.
+// Each preview uploads the file again, so consecutive corrections are debounced.
 const PREVIEW_DELAY_MS = 400;
 
 /** The options that every kind of import has. */
@@ -37,15 +37,22 @@ export interface ImportSession<Options, Result> {
     result: Result | undefined;
 }
 
+interface SessionSettings {
+    /** True if leaving the screen discards text that the user typed. */
+    hasTypedSource?: boolean;
+    /** A change of this value reloads the preview and keeps the options. */
+    reloadKey?: unknown;
+}
+
 /** Previews an import whenever its options change, and stores it on confirmation. `sendImport` must be memoized. */
 export function useImportSession<Options extends TableOptions, Result>(
     sendImport: (request: ImportRequest<Partial<Options>>) => Promise<Result>,
-    { hasTypedSource = false } = {}
+    { hasTypedSource = false, reloadKey }: SessionSettings = {}
 ): ImportSession<Options, Result> {
     const [initialOptions] = useState<Partial<Options>>({});
     const [options, setOptions] = useState(initialOptions);
     const [lastSuccess, setLastSuccess] = useState<{ options: Partial<Options>; preview: Result }>();
-    const [lastAnswer, setLastAnswer] = useState<{ options: Partial<Options>; failure?: ApiFailure }>();
+    const [lastResponse, setLastResponse] = useState<{ options: Partial<Options>; failure?: ApiFailure }>();
     const [uploadFraction, setUploadFraction] = useState(0);
     const [result, setResult] = useState<Result>();
     const { save, isSaving } = useSave();
@@ -60,9 +67,9 @@ export function useImportSession<Options extends TableOptions, Result>(
                 const preview = await sendImport({ options, isDryRun: true });
                 if (!isCurrent) return;
                 setLastSuccess({ options, preview });
-                setLastAnswer({ options });
+                setLastResponse({ options });
             } catch (error) {
-                if (isCurrent) setLastAnswer({ options, failure: toApiFailure(error) });
+                if (isCurrent) setLastResponse({ options, failure: toApiFailure(error) });
             }
         }
         const timer = setTimeout(loadPreview, options === initialOptions ? 0 : PREVIEW_DELAY_MS);
@@ -70,7 +77,7 @@ export function useImportSession<Options extends TableOptions, Result>(
             isCurrent = false;
             clearTimeout(timer);
         };
-    }, [sendImport, options, initialOptions]);
+    }, [sendImport, options, initialOptions, reloadKey]);
 
     const updateOptions = useCallback((changes: Partial<Options>) => setOptions((current) => ({ ...current, ...changes })), []);
 
@@ -101,8 +108,8 @@ export function useImportSession<Options extends TableOptions, Result>(
         excludedRowNumbers,
         setRowIncluded,
         preview: lastSuccess?.preview,
-        failure: lastAnswer?.failure,
-        isReading: lastAnswer?.options !== options,
+        failure: lastResponse?.failure,
+        isReading: lastResponse?.options !== options,
         retryPreview: () => updateOptions({}),
         restorePreview: () => setOptions({ ...(lastSuccess?.options ?? initialOptions) }),
         requestRestart,

@@ -1,30 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { layout } from '../../styles/layout';
-import { DateTimeField } from '../common';
+import { DateTimeField, FieldRow } from '../common';
 
 export interface Period {
     period_start: string;
     period_end: string;
 }
 
-/** From and Through. A date picked beyond the other one moves that one along, so the period stays in order. */
+/** From and Through. Picking a date beyond the other one sets both, so the start is never after the end. */
 export function PeriodFields({ period, onChange }: { period: Period; onChange: (period: Period) => void }): ReactElement {
     const { period_start: start, period_end: end } = period;
     const changeStart = (date: string): void => onChange({ period_start: date, period_end: date > end ? date : end });
     const changeEnd = (date: string): void => onChange({ period_start: date < start ? date : start, period_end: date });
     return (
-        <View style={[layout.row, styles.fields]}>
-            <View style={layout.fill}>
-                <DateTimeField mode="date" label="From" value={start} onChange={changeStart} />
-            </View>
-            <View style={layout.fill}>
-                <DateTimeField mode="date" label="Through" value={end} onChange={changeEnd} />
-            </View>
-        </View>
+        <FieldRow>
+            <DateTimeField mode="date" label="From" value={start} onChange={changeStart} />
+            <DateTimeField mode="date" label="Through" value={end} onChange={changeEnd} />
+        </FieldRow>
     );
 }
-
-const styles = StyleSheet.create({
-    fields: { alignItems: 'flex-start' },
-});

@@ -12,23 +12,23 @@ const UNPAID_SECTIONS: { kind: UnpaidGame['kind']; section: string }[] = [
     { kind: 'cancellation_fee', section: 'Cancellation fees' },
 ];
 
-function createUnpaidItem(unpaid: UnpaidGame, section: string, namesOrganization: boolean): AmountItem {
+function createUnpaidItem(unpaid: UnpaidGame, section: string, showsOrganization: boolean): AmountItem {
     const { kind, amountCents, assignment, game, organization } = unpaid;
     const date = formatShortDate(getLocalDate(assignment.canceled_starts_at ?? game.starts_at, organization.timezone));
     return {
         id: assignment.id,
         section,
         title: game.league_event,
-        subtitle: joinDetails(date, assignment.role_name, namesOrganization && organization.name),
+        subtitle: joinDetails(date, assignment.role_name, showsOrganization && organization.name),
         amountCents,
         currency: organization.currency,
         href: kind === 'unconfirmed' ? `/assignment/${assignment.id}` : undefined,
     };
 }
 
-export function createUnpaidItems(unpaidGames: UnpaidGame[], namesOrganization: boolean): AmountItem[] {
+export function createUnpaidItems(unpaidGames: UnpaidGame[], showsOrganization: boolean): AmountItem[] {
     return UNPAID_SECTIONS.flatMap(({ kind, section }) =>
-        unpaidGames.filter((unpaid) => unpaid.kind === kind).map((unpaid) => createUnpaidItem(unpaid, section, namesOrganization))
+        unpaidGames.filter((unpaid) => unpaid.kind === kind).map((unpaid) => createUnpaidItem(unpaid, section, showsOrganization))
     );
 }
 

@@ -3,7 +3,7 @@ import { useOrganization } from '../../hooks/useOrganization';
 import type { PayRunResult } from '../../state/api/endpoints.generated';
 import { formatMoney } from '../../utils/money';
 import { navigateBack } from '../../utils/navigation';
-import { formatCount } from '../../utils/text';
+import { compareNames, formatCount } from '../../utils/text';
 import { Button, Notice, Screen, StackHeader } from '../common';
 import { AmountList } from '../pay/AmountList';
 import { HeaderAmount } from '../pay/HeaderAmount';
@@ -13,7 +13,7 @@ export function PayRunResultView({ result }: { result: PayRunResult }): ReactEle
     const { currency } = useOrganization();
     const { issued, rejected, issued_net_cents } = result;
     const items = useMemo(() => {
-        const issuedByName = [...issued].sort((first, second) => first.official_name.localeCompare(second.official_name));
+        const issuedByName = [...issued].sort((first, second) => compareNames(first.official_name, second.official_name));
         return [
             ...rejected.map((stub) => createRejectedItem(stub, currency)),
             ...issuedByName.map((stub) => createStubItem(stub, 'Issued')),

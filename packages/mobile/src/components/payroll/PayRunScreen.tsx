@@ -1,60 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useMemo, useState } from 'react';
-import { useConfirm } from '../../hooks/useConfirm';
+import { type ReactElement, useMemo } from 'react';
 import { useOrganization } from '../../hooks/useOrganization';
-import { useSave } from '../../hooks/useSave';
-import { type PayRun, type PayRunResult, useGetPayRunQuery, useIssuePayRunMutation } from '../../state/api/endpoints.generated';
+import { useGetPayRunQuery } from '../../state/api/endpoints.generated';
 import { formatMoney } from '../../utils/money';
 import { navigateBack } from '../../utils/navigation';
-import { formatCount } from '../../utils/text';
 import { formatShortDate } from '../../utils/timeFormat';
 import { Button, EmptyState, Notice, Screen, StackHeader } from '../common';
 import { AmountList } from '../pay/AmountList';
 import { HeaderAmount } from '../pay/HeaderAmount';
 import { createReviewItems } from './payrollItems';
 import { PayRunResultView } from './PayRunResultView';
-
-interface PayRunIssuer {
-    confirmIssue: (payRun: PayRun) => Promise<void>;
-    isIssuing: boolean;
-    result: PayRunResult | null;
-}
-
-function formatIssueLabel(payRun: PayRun): string {
-    return `Issue ${formatCount(payRun.ready_count, 'stub')}`;
-}
-
-function usePayRunIssuer(): PayRunIssuer {
-    const { id: orgId } = useOrganization();
-    const confirm = useConfirm();
-    const { save, isSaving } = useSave();
-    const [issuePayRun] = useIssuePayRunMutation();
-    const [result, setResult] = useState<PayRunResult | null>(null);
-
-    async function confirmIssue(payRun: PayRun): Promise<void> {
-        const isConfirmed = await confirm({
-            title: `${formatIssueLabel(payRun)} for ${formatMoney(payRun.ready_net_cents, payRun.currency)}?`,
-            message: 'Each official gets their stub in the app and by e-mail. Issued stubs can’t be changed.',
-            confirmLabel: 'Issue',
-        });
-        if (!isConfirmed) return;
-
-        // Only the drafts in the confirmed total are sent, each in its reviewed version.
-        const stubs = payRun.drafts.filter((draft) => !draft.problem).map(({ id, version }) => ({ id, version }));
-        const skippedStubs = payRun.drafts.flatMap(({ id, official_name, problem }) =>
-            problem ? [{ stub_id: id, official_name, problem }] : []
-        );
-        await save({
-            // Set before the refresh, which would show the review without its drafts.
-            request: async () => {
-                const response = await issuePayRun({ issuePayRunRequest: { org_id: orgId, stubs } }).unwrap();
-                setResult({ ...response, rejected: [...skippedStubs, ...response.rejected] });
-            },
-        });
-    }
-
-    return { confirmIssue, isIssuing: isSaving, result };
-}
+import { formatIssueLabel, usePayRunIssuer } from './usePayRunIssuer';
 
 /** Reviews the drafts that Payroll created through `periodEnd`, and issues them together. */
 export function PayRunScreen(): ReactElement {

@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { useNow } from '../../hooks/useNow';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useSave } from '../../hooks/useSave';
+import { useToday } from '../../hooks/useToday';
 import { shareCsvDownload } from '../../state/api/fileTransfer';
 import { useAppDispatch } from '../../state/hooks';
 import type { AppThunk } from '../../state/store';
@@ -49,7 +49,7 @@ function createYearOptions(firstYear: number, lastYear: number): Option<number>[
 
 export function PayrollExportScreen(): ReactElement {
     const { id: orgId, timezone, created_at } = useOrganization();
-    const today = getLocalDate(useNow(), timezone);
+    const today = useToday(timezone);
     const currentYear = parseDate(today).year();
     const firstYear = parseDate(getLocalDate(created_at, timezone)).year();
     const [period, setPeriod] = useState<Period>({ period_start: `${currentYear}-01-01`, period_end: today });

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { PayrollSummary } from '../../state/api/endpoints.generated';
-import { formatCount, formatNumber } from '../../utils/text';
-import { ChipScroller, ChoiceChip, Notice } from '../common';
+import { formatCount } from '../../utils/text';
+import { Notice } from '../common';
 
 interface PayrollNoticesProps {
     summary: PayrollSummary;
@@ -30,22 +30,5 @@ export function PayrollNotices({ summary, onReviewUnconfirmed }: PayrollNoticesP
                 />
             )}
         </>
-    );
-}
-
-export function PayrollLinks({ draftCount }: { draftCount: number }): ReactElement {
-    return (
-        <ChipScroller>
-            <ChoiceChip icon="receipt-text-outline" label="Issued stubs" onPress={() => router.push('/issued-stubs')} />
-            <ChoiceChip icon="cash-multiple" label="Rates" onPress={() => router.push('/rates')} />
-            <ChoiceChip icon="tray-arrow-up" label="Export" onPress={() => router.push('/payroll-export')} />
-            {draftCount > 0 && (
-                <ChoiceChip
-                    icon="pencil-outline"
-                    label={`Drafts (${formatNumber(draftCount)})`}
-                    onPress={() => router.push('/issued-stubs?status=draft')}
-                />
-            )}
-        </ChipScroller>
     );
 }

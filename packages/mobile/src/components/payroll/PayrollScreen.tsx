@@ -14,7 +14,8 @@ import { AmountList } from '../pay/AmountList';
 import { HeaderAmount } from '../pay/HeaderAmount';
 import { TabHeader } from '../shell/TabHeader';
 import { createOwedItem } from './payrollItems';
-import { PayrollLinks, PayrollNotices } from './PayrollNotices';
+import { PayrollLinks } from './PayrollLinks';
+import { PayrollNotices } from './PayrollNotices';
 import { PeriodPill } from './PeriodPill';
 import { UnconfirmedSheet } from './UnconfirmedSheet';
 

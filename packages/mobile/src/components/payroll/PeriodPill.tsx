@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { useNow } from '../../hooks/useNow';
 import { useOrganization } from '../../hooks/useOrganization';
-import { addToDate, getLocalDate, getStartOfWeek } from '../../utils/time';
+import { useToday } from '../../hooks/useToday';
+import { addToDate, getStartOfWeek } from '../../utils/time';
 import { formatDate, formatDateRange, formatShortDate } from '../../utils/timeFormat';
 import { DateTimeField, HeaderPill, OptionRow, Sheet } from '../common';
 
@@ -24,7 +24,7 @@ function createPresets(today: string): { label: string; date: string }[] {
 
 export function PeriodPill({ periodStart, periodEnd, onChange }: PeriodPillProps): ReactElement {
     const { timezone } = useOrganization();
-    const today = getLocalDate(useNow(), timezone);
+    const today = useToday(timezone);
     const [isOpen, setIsOpen] = useState(false);
     const endDate = periodEnd ?? today;
     const label =

@@ -5,13 +5,12 @@ import { useToast } from '../../hooks/useToast';
 import { type UnconfirmedAssignment, useConfirmAssignmentsMutation } from '../../state/api/endpoints.generated';
 import { usePageItems } from '../../state/api/paging';
 import { useUnconfirmedPagesInfiniteQuery } from '../../state/pay/payEndpoints';
+import { MAX_PAGE_SIZE } from '../../utils/limits';
 import { formatMoney } from '../../utils/money';
 import { formatCount, formatNumber, joinDetails } from '../../utils/text';
 import { getLocalDate } from '../../utils/time';
 import { formatShortDate } from '../../utils/timeFormat';
 import { Button, EmptyState, ListRow, ListSheet } from '../common';
-
-const PAGE_SIZE = 200;
 
 /** Lists those who worked a game without accepting it, and accepts on their behalf. */
 export function UnconfirmedSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -19,7 +18,7 @@ export function UnconfirmedSheet({ onClose }: { onClose: () => void }): ReactEle
     const showToast = useToast();
     const { save, isSaving } = useSave();
     const [confirmAssignments] = useConfirmAssignmentsMutation();
-    const query = useUnconfirmedPagesInfiniteQuery({ org_id: orgId, limit: PAGE_SIZE });
+    const query = useUnconfirmedPagesInfiniteQuery({ org_id: orgId, limit: MAX_PAGE_SIZE });
     const assignments = usePageItems(query.data);
 
     function confirmForOfficials(selection: UnconfirmedAssignment[]): void {
@@ -28,7 +27,7 @@ export function UnconfirmedSheet({ onClose }: { onClose: () => void }): ReactEle
             request: () => confirmAssignments({ confirmAssignmentsRequest }).unwrap(),
             onSuccess: ({ confirmed_count }) => {
                 if (selection.length === assignments?.length && !query.hasNextPage) onClose();
-                showToast(`${formatCount(confirmed_count, 'game')} confirmed and ready to pay`);
+                showToast(`${formatCount(confirmed_count, 'game')} confirmed and ready to pay.`);
             },
         });
     }

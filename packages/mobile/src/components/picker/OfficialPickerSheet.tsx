@@ -10,7 +10,7 @@ import { getLocalDate } from '../../utils/time';
 import { formatDate, formatTimeRange } from '../../utils/timeFormat';
 import { Button, ButtonRow, EmptyState, ListSheet, NoMatches, SearchField, SectionLabel } from '../common';
 import { CandidateRow } from './CandidateRow';
-import { describeCandidate, describeConflict } from './candidateText';
+import { describeCandidate, describeConflict, formatPickerTitle } from './candidateText';
 
 export type PickerGame = Pick<Game, 'id' | 'starts_at' | 'duration_min' | 'league_event' | 'venue_name'>;
 
@@ -33,10 +33,6 @@ interface OfficialPickerSheetProps {
 
 function getSectionLabel({ status }: OfficialCandidate): string {
     return status === 'available' ? 'Available' : 'Not available';
-}
-
-function formatTitle(roleName: string): string {
-    return `Pick ${/^[aeiou]/i.test(roleName) ? 'an' : 'a'} ${roleName.toLowerCase()}`;
 }
 
 function NoCandidates({ isSearching }: { isSearching: boolean }): ReactElement {
@@ -106,7 +102,7 @@ export function OfficialPickerSheet(props: OfficialPickerSheetProps): ReactEleme
     const date = formatDate(getLocalDate(game.starts_at, timezone));
     return (
         <ListSheet
-            title={formatTitle(slot.role_name)}
+            title={formatPickerTitle(slot.role_name)}
             subtitle={joinDetails(date, formatTimeRange(game.starts_at, game.duration_min, timezone))}
             onClose={onClose}
             header={<SearchField label="Search officials" onSearch={setSearchText} />}

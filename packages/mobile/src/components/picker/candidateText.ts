@@ -15,6 +15,12 @@ export const TAGS_BY_CONFLICT: Record<ConflictCode, { label: string; tone: Tone 
     travel_time: { label: 'Travel', tone: 'warning' },
 };
 
+/** "Pick a referee". An abbreviation such as "AR1" keeps its capitals. */
+export function formatPickerTitle(roleName: string): string {
+    const article = /^[aeiou]/i.test(roleName) ? 'an' : 'a';
+    return `Pick ${article} ${roleName.replace(/[A-Z](?=[a-z])/g, (letter) => letter.toLowerCase())}`;
+}
+
 function formatOtherGame(game: GameLabel | undefined, timezone: string): string {
     if (!game) return 'another game';
     return `${game.league_event}, ${formatTime(game.starts_at, timezone)} – ${formatTime(game.ends_at, timezone)}`;

@@ -1,10 +1,10 @@
-import { memo, type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useDateParam } from '../../hooks/useDateParam';
 import { useOrganization } from '../../hooks/useOrganization';
 import type { GameSummary } from '../../state/api/endpoints.generated';
-import { formatTeams, formatVenue } from '../../utils/gameText';
+import { useScheduledGamesQuery } from '../../state/rainout/rainoutEndpoints';
 import { formatCount, formatNumber, joinDetails } from '../../utils/text';
-import { formatLongDate, formatTime } from '../../utils/timeFormat';
+import { formatLongDate } from '../../utils/timeFormat';
 import {
     AppText,
     Button,
@@ -17,48 +17,23 @@ import {
     ScreenList,
     SelectField,
     StackHeader,
-    Tag,
 } from '../common';
+import { RainoutGameRow } from './RainoutGameRow';
 import { RainoutSheet } from './RainoutSheet';
-import { useScheduledGames } from './useScheduledGames';
 import { createVenueOptions, getVenueKey } from './venueOptions';
 
-interface GameRowProps {
-    game: GameSummary;
-    timezone: string;
-    isSelected: boolean;
-    onChange: (games: GameSummary[], isSelected: boolean) => void;
-}
-
-const GameRow = memo(function GameRow({ game, timezone, isSelected, onChange }: GameRowProps): ReactElement {
-    const teams = formatTeams(game);
-    return (
-        <CheckRow
-            title={joinDetails(formatTime(game.starts_at, timezone), game.league_event)}
-            subtitle={formatVenue(game)}
-            trailing={game.needs_completion && <Tag label="Ended" tone="neutral" />}
-            value={isSelected}
-            onChange={(value) => onChange([game], value)}
-        >
-            {teams && (
-                <AppText variant="secondary" numberOfLines={1}>
-                    {teams}
-                </AppText>
-            )}
-        </CheckRow>
-    );
-});
-
 export function RainoutScreen(): ReactElement {
-    const { timezone } = useOrganization();
+    const { id: orgId, timezone } = useOrganization();
     const [date, setDate] = useState(useDateParam(timezone));
     const [venueKey, setVenueKey] = useState<string | null>(null);
     const [choicesByGameId, setChoicesByGameId] = useState<Record<string, boolean>>({});
     // Fixed when the sheet opens, so that a refresh does not change what is being confirmed.
     const [gameIdsToConfirm, setGameIdsToConfirm] = useState<string[] | null>(null);
-    const { games: dayGames, query } = useScheduledGames(date);
+    const query = useScheduledGamesQuery({ org_id: orgId, start_date: date, end_date: date, status: 'scheduled' });
+    const dayGames = query.currentData;
 
     const venueOptions = createVenueOptions(dayGames ?? []);
+    const hasSeveralVenues = new Set(dayGames?.map(getVenueKey)).size > 1;
     const games = dayGames?.filter((game) => venueKey === null || getVenueKey(game) === venueKey) ?? [];
     // A game that has ended was probably played, so it starts unticked.
     const isSelected = (game: GameSummary): boolean => choicesByGameId[game.id] ?? !game.needs_completion;
@@ -76,7 +51,7 @@ export function RainoutScreen(): ReactElement {
     const listHeader = (
         <>
             <DateTimeField mode="date" label="Day" value={date} onChange={changeDate} />
-            {venueOptions.length > 1 && (
+            {(hasSeveralVenues || venueKey !== null) && (
                 <SelectField label="Venue" options={venueOptions} value={venueKey} onChange={setVenueKey} />
             )}
             {games.length > 1 && (
@@ -110,7 +85,7 @@ export function RainoutScreen(): ReactElement {
                 keyExtractor={(game) => game.id}
                 renderItem={({ item, index }) => (
                     <CardSegment isFirst={index === 0} isLast={index === games.length - 1}>
-                        <GameRow game={item} timezone={timezone} isSelected={isSelected(item)} onChange={setSelected} />
+                        <RainoutGameRow game={item} timezone={timezone} isSelected={isSelected(item)} onChange={setSelected} />
                     </CardSegment>
                 )}
                 empty={<EmptyState icon="weather-pouring" title="No games to cancel" message="Choose another day above." />}

@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from 'react';
+import { useCloseForm } from '../../hooks/useCloseForm';
 import { useLatestRef } from '../../hooks/useLatestRef';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useSave } from '../../hooks/useSave';
-import { useToast } from '../../hooks/useToast';
 import { toApiFailure } from '../../services/apiFailure';
 import { type CancelGamesResult, useCancelGamesMutation } from '../../state/api/endpoints.generated';
 import { useCancellationPreviewQuery } from '../../state/rainout/rainoutEndpoints';
 import { formatMoney } from '../../utils/money';
-import { navigateBack } from '../../utils/navigation';
 import { formatCount } from '../../utils/text';
 import { Button, ButtonRow, Notice, Sheet } from '../common';
 import { CancellationFeeChoice, type FeePercent } from '../games/CancellationFeeChoice';
@@ -27,7 +26,7 @@ function formatImpact({ game_count, official_count, fee_total_cents }: CancelGam
 
 export function RainoutSheet({ gameIds, subtitle, onClose }: RainoutSheetProps): ReactElement {
     const { id: orgId, currency } = useOrganization();
-    const showToast = useToast();
+    const closeForm = useCloseForm(false);
     const { save, isSaving } = useSave();
     const [cancelGames] = useCancelGamesMutation();
     const [feePercent, setFeePercent] = useState<FeePercent>(0);
@@ -43,8 +42,7 @@ export function RainoutSheet({ gameIds, subtitle, onClose }: RainoutSheetProps):
 
     function leaveScreen(): void {
         onClose();
-        showToast(`${formatCount(gameIds.length, 'game')} canceled`);
-        navigateBack();
+        closeForm(`${formatCount(gameIds.length, 'game')} canceled.`);
     }
 
     function renderImpact(): ReactElement {

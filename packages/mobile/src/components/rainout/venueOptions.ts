@@ -1,6 +1,6 @@
 import type { GameSummary } from '../../state/api/endpoints.generated';
 import { formatVenue } from '../../utils/gameText';
-import { formatCount } from '../../utils/text';
+import { compareNames, formatCount } from '../../utils/text';
 import type { Option } from '../common';
 
 /** Venues are compared without case, as on the server. */
@@ -20,6 +20,6 @@ export function createVenueOptions(games: GameSummary[]): Option<string | null>[
         label,
         description: formatCount(gameCount, 'game'),
     }));
-    options.sort((first, second) => first.label.localeCompare(second.label));
+    options.sort((first, second) => compareNames(first.label, second.label));
     return [{ value: null, label: 'All venues', description: formatCount(games.length, 'game') }, ...options];
 }

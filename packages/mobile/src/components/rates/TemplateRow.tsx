@@ -3,8 +3,8 @@ import { memo, type ReactElement } from 'react';
 import type { LeagueTemplate, OfficiatingRole } from '../../state/api/endpoints.generated';
 import { formatMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
+import { formatDuration } from '../../utils/timeFormat';
 import { CardSegment, ListRow } from '../common';
-import { formatDuration } from '../gameEditor/DurationField';
 import { formatCrew } from './crew';
 
 interface TemplateRowProps {

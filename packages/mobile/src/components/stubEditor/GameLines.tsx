@@ -5,16 +5,16 @@ import { Button, IconButton, ListRow, ListSheet, RowCard, Section } from '../com
 import { Amount } from '../pay/AmountRow';
 import { formatLineGame } from '../stubs/stubText';
 
-// Further lines are in a sheet, which keeps the fee and deduction controls within reach.
+// Further lines are in a sheet, so that the fee and deduction fields need little scrolling.
 const MAX_INLINE_COUNT = 4;
 
 interface GameLinesProps {
     lines: PayLineContent[];
     currency: string;
-    onChange: (lines: PayLineContent[]) => void;
+    onLeaveOff: (line: PayLineContent) => void;
 }
 
-export function GameLines({ lines, currency, onChange }: GameLinesProps): ReactElement {
+export function GameLines({ lines, currency, onLeaveOff }: GameLinesProps): ReactElement {
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const closeSheet = (): void => setIsSheetOpen(false);
     const isTruncated = lines.length > MAX_INLINE_COUNT;
@@ -25,7 +25,7 @@ export function GameLines({ lines, currency, onChange }: GameLinesProps): ReactE
             <IconButton
                 icon="close"
                 label={`Leave off ${joinDetails(line.label, formatLineGame(line))}`}
-                onPress={() => onChange(lines.filter((other) => other.assignment_id !== line.assignment_id))}
+                onPress={() => onLeaveOff(line)}
             />
         );
         return (

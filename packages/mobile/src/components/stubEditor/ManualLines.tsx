@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/theme';
 import { requireText } from '../../utils/forms';
-import { Button, ButtonRow, FormMoneyField, FormTextField, IconButton, Section } from '../common';
+import { Button, ButtonRow, FieldRow, FormMoneyField, FormTextField, IconButton, Section } from '../common';
 import type { ManualLine, StubFormValues } from './stubFormValues';
 
 const MAX_LABEL_LENGTH = 200;
+const MIN_FIELD_WIDTHS = [134, 96];
 const AMOUNT_RULES = { min: { value: 1, message: 'Enter an amount.' } };
 
 interface ManualLineFieldsProps {
@@ -22,27 +23,28 @@ function ManualLineFields({ form, index, kind, currency, onRemove }: ManualLineF
     const isFee = kind === 'fee';
     return (
         <View style={styles.line}>
-            <View style={styles.label}>
-                <FormTextField
-                    control={form.control}
-                    name={`manualLines.${index}.label`}
-                    rules={requireText('Say what it is for.')}
-                    label={isFee ? 'Fee' : 'Deduction'}
-                    placeholder={isFee ? 'Such as travel' : 'Such as dues'}
-                    maxLength={MAX_LABEL_LENGTH}
-                    returnKeyType="next"
-                    submitBehavior="submit"
-                    onSubmitEditing={() => form.setFocus(`manualLines.${index}.amount_cents`)}
-                />
-            </View>
-            <View style={styles.amount}>
-                <FormMoneyField
-                    control={form.control}
-                    name={`manualLines.${index}.amount_cents`}
-                    rules={AMOUNT_RULES}
-                    label="Amount"
-                    currency={currency}
-                />
+            <View style={layout.fill}>
+                <FieldRow minWidths={MIN_FIELD_WIDTHS}>
+                    <FormTextField
+                        control={form.control}
+                        name={`manualLines.${index}.label`}
+                        rules={requireText('Say what it is for.')}
+                        label={isFee ? 'Fee' : 'Deduction'}
+                        placeholder={isFee ? 'Such as travel' : 'Such as dues'}
+                        maxLength={MAX_LABEL_LENGTH}
+                        returnKeyType="next"
+                        submitBehavior="submit"
+                        onSubmitEditing={() => form.setFocus(`manualLines.${index}.amount_cents`)}
+                    />
+
+                    <FormMoneyField
+                        control={form.control}
+                        name={`manualLines.${index}.amount_cents`}
+                        rules={AMOUNT_RULES}
+                        label="Amount"
+                        currency={currency}
+                    />
+                </FieldRow>
             </View>
             <View style={styles.removeButton}>
                 <IconButton icon="close" label={`Remove this ${kind}`} onPress={onRemove} />
@@ -74,8 +76,6 @@ export function ManualLines({ form, currency }: Pick<ManualLineFieldsProps, 'for
 }
 
 const styles = StyleSheet.create({
-    line: { flexDirection: 'row', gap: spacing.sm },
-    label: { flex: 3 },
-    amount: { flex: 2 },
-    removeButton: { marginTop: spacing.xs, marginLeft: -spacing.sm },
+    line: { flexDirection: 'row' },
+    removeButton: { marginTop: spacing.xs },
 });

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useOrganization } from '../../hooks/useOrganization';
 import { type StubSourceQuery, useGetStubSourceQuery } from '../../state/pay/stubSourceEndpoint';
-import { QueryState, Screen, ScreenScroll, StackHeader } from '../common';
+import { QueryScreen } from '../common';
 import { StubDetail } from '../stubs/StubDetail';
 import { PayeeList } from './PayeeList';
 import { StubForm } from './StubForm';
@@ -10,15 +10,7 @@ import { StubForm } from './StubForm';
 function StubLoader({ sourceQuery }: { sourceQuery: StubSourceQuery }): ReactElement {
     const query = useGetStubSourceQuery(sourceQuery);
     const source = query.isFetching || query.isError ? undefined : query.currentData;
-    if (!source) {
-        return (
-            <Screen header={<StackHeader isForm title="Generate stub" />}>
-                <ScreenScroll>
-                    <QueryState query={query} />
-                </ScreenScroll>
-            </Screen>
-        );
-    }
+    if (!source) return <QueryScreen isForm title="Generate stub" query={query} />;
     if ('status' in source && source.status === 'issued') return <StubDetail stub={source} />;
     return <StubForm source={source} onReload={query.refetch} />;
 }

@@ -1,21 +1,16 @@
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useOrganization } from '../../hooks/useOrganization';
-import { useSave } from '../../hooks/useSave';
-import {
-    type PayLineContent,
-    type PayStubDetail,
-    type StubPreview,
-    useLazyPreviewStubQuery,
-} from '../../state/api/endpoints.generated';
+import type { PayStubDetail, StubPreview } from '../../state/api/endpoints.generated';
 import { calculateStubTotals } from '../../state/pay/payTotals';
 import { type Action, AppText, Button, ButtonRow, IconButton, Notice, Screen, ScreenScroll, StackHeader } from '../common';
-import { type Period, PeriodFields } from '../pay/PeriodFields';
+import { PeriodFields } from '../pay/PeriodFields';
 import { GameLines } from './GameLines';
 import { ManualLines } from './ManualLines';
 import { RunningTotals } from './RunningTotals';
 import { createFormValues, type StubFormValues } from './stubFormValues';
 import { UnpaidNotices } from './UnpaidNotices';
+import { useGameLines } from './useGameLines';
 import { type Refusal, useStubActions } from './useStubActions';
 
 interface StubFormProps {
@@ -26,40 +21,22 @@ interface StubFormProps {
 }
 
 export function StubForm({ source, onReload }: StubFormProps): ReactElement {
-    const { id: orgId, currency } = useOrganization();
+    const { currency } = useOrganization();
     const userId = source.user_id;
     const draft = 'id' in source ? source : null;
     const form = useForm<StubFormValues>({ defaultValues: createFormValues(source) });
     const [period, gameLines, manualLines] = useWatch({ control: form.control, name: ['period', 'gameLines', 'manualLines'] });
     const { runningAction, refusal, submitDraft, submitIssue, confirmDelete } = useStubActions(form, source, draft);
-    const [previewStub] = useLazyPreviewStubQuery();
-    const { save: loadPreview, isSaving: isFilling } = useSave();
-
-    function setGameLines(lines: PayLineContent[]): void {
-        form.setValue('gameLines', lines, { shouldDirty: true });
-    }
-
-    /** The period and its games change together, so that a failed request leaves them consistent. */
-    function fillPeriod(newPeriod: Period): void {
-        void loadPreview({
-            isReadOnly: true,
-            request: () =>
-                previewStub({ orgId, userId, periodStart: newPeriod.period_start, periodEnd: newPeriod.period_end }).unwrap(),
-            onSuccess: (preview) => {
-                form.setValue('period', newPeriod, { shouldDirty: true });
-                setGameLines(preview.lines);
-            },
-        });
-    }
+    const { isLoading, changePeriod, leaveOffLine, addAllGames } = useGameLines(form, userId);
 
     function getRefusalAction({ code }: Refusal): Action | undefined {
         if (code === 'stub_changed') return { label: 'Reload', onPress: onReload };
         const hasStaleLine = code === 'assignment_paid' || code === 'invalid_base_line';
-        return hasStaleLine ? { label: 'Update games', onPress: () => fillPeriod(period) } : undefined;
+        return hasStaleLine ? { label: 'Update games', onPress: () => changePeriod(period) } : undefined;
     }
 
     const lines = [...gameLines, ...manualLines];
-    const isDisabled = isFilling || lines.length === 0;
+    const isDisabled = isLoading || lines.length === 0;
     const deleteButton = draft && (
         <IconButton icon="trash-can-outline" label="Delete draft" color="onHeader" onPress={confirmDelete} />
     );
@@ -88,9 +65,15 @@ export function StubForm({ source, onReload }: StubFormProps): ReactElement {
                 <AppText variant="heading" role="heading">
                     {source.official_name}
                 </AppText>
-                <PeriodFields period={period} onChange={fillPeriod} />
-                <UnpaidNotices userId={userId} period={period} gameLines={gameLines} onFillPeriod={fillPeriod} />
-                <GameLines lines={gameLines} currency={currency} onChange={setGameLines} />
+                <PeriodFields period={period} onChange={changePeriod} />
+                <UnpaidNotices
+                    userId={userId}
+                    period={period}
+                    gameLines={gameLines}
+                    onChangePeriod={changePeriod}
+                    onAddAllGames={addAllGames}
+                />
+                <GameLines lines={gameLines} currency={currency} onLeaveOff={leaveOffLine} />
                 <ManualLines form={form} currency={currency} />
             </ScreenScroll>
         </Screen>

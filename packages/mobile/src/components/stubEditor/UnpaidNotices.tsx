@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useOrganization } from '../../hooks/useOrganization';
 import { type PayLineContent, usePreviewStubQuery } from '../../state/api/endpoints.generated';
-import { sumBy } from '../../state/pay/payTotals';
 import { formatMoney } from '../../utils/money';
+import { sumBy } from '../../utils/numbers';
 import { formatCount } from '../../utils/text';
 import { Notice } from '../common';
 import type { Period } from '../pay/PeriodFields';
@@ -11,11 +11,13 @@ interface UnpaidNoticesProps {
     userId: string;
     period: Period;
     gameLines: PayLineContent[];
-    onFillPeriod: (period: Period) => void;
+    onChangePeriod: (period: Period) => void;
+    onAddAllGames: () => void;
 }
 
-/** Points out the official's unpaid games that the stub leaves out. */
-export function UnpaidNotices({ userId, period, gameLines, onFillPeriod }: UnpaidNoticesProps): ReactElement | null {
+/** Warns of the official's unpaid games that the stub omits. */
+export function UnpaidNotices(props: UnpaidNoticesProps): ReactElement | null {
+    const { userId, period, gameLines, onChangePeriod, onAddAllGames } = props;
     const { id: orgId, currency } = useOrganization();
     const { currentData: preview } = usePreviewStubQuery(
         { orgId, userId, periodStart: period.period_start, periodEnd: period.period_end },
@@ -33,13 +35,13 @@ export function UnpaidNotices({ userId, period, gameLines, onFillPeriod }: Unpai
                 <Notice
                     tone="warning"
                     message={`${formatCount(game_count, 'unpaid game')} before this period: ${formatMoney(amount_cents, currency)}`}
-                    action={{ label: 'Include', onPress: () => onFillPeriod({ ...period, period_start: earliest_date }) }}
+                    action={{ label: 'Include', onPress: () => onChangePeriod({ ...period, period_start: earliest_date }) }}
                 />
             )}
             {omittedLines.length > 0 && (
                 <Notice
                     message={`${formatCount(omittedLines.length, 'unpaid game')} not on this stub: ${formatMoney(omittedCents, currency)}`}
-                    action={{ label: 'Add', onPress: () => onFillPeriod(period) }}
+                    action={{ label: 'Add', onPress: onAddAllGames }}
                 />
             )}
         </>

@@ -1,23 +1,21 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
+import { useCloseForm } from '../../hooks/useCloseForm';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useSave } from '../../hooks/useSave';
-import { useToast } from '../../hooks/useToast';
 import type { ApiFailure } from '../../services/apiFailure';
 import type { PayStubDetail } from '../../state/api/endpoints.generated';
 import { calculateStubTotals } from '../../state/pay/payTotals';
 import { formatMoney } from '../../utils/money';
-import { navigateBack } from '../../utils/navigation';
 import { formatDateRange } from '../../utils/timeFormat';
 import { type StubFormValues, toStubContent } from './stubFormValues';
 import { useStubDraft } from './useStubDraft';
 
 export type Refusal = Pick<ApiFailure, 'code' | 'message'>;
 
-export interface Payee {
+interface Payee {
     user_id: string;
     official_name: string;
 }
@@ -40,8 +38,7 @@ const DRAFT_DELETED: Refusal = { code: 'not_found', message: 'This draft was del
 export function useStubActions(form: UseFormReturn<StubFormValues>, payee: Payee, initialDraft: PayStubDetail | null): StubActions {
     const { currency } = useOrganization();
     const confirm = useConfirm();
-    const showToast = useToast();
-    const allowLeaving = useLeaveGuard(form.formState.isDirty);
+    const closeForm = useCloseForm(form.formState.isDirty);
     const draft = useStubDraft(payee.user_id, initialDraft);
     const { save, isSaving } = useSave();
     const [lastAction, setLastAction] = useState<StubActions['runningAction']>(null);
@@ -49,15 +46,11 @@ export function useStubActions(form: UseFormReturn<StubFormValues>, payee: Payee
 
     useEffect(() => form.subscribe({ formState: { values: true }, callback: () => setRefusal(null) }), [form]);
 
-    function closeEditor(message: string, hasStubLink = false): void {
-        allowLeaving();
-        navigateBack();
-        showToast(message, hasStubLink ? { label: 'View', onPress: () => router.push(`/stub/${draft.id}`) } : undefined);
-    }
+    const viewAction = { label: 'View', onPress: () => router.push(`/stub/${draft.id}`) };
 
     function showRefusal(failure: ApiFailure): boolean {
         if (failure.code === 'stub_issued') {
-            closeEditor('This stub has already been issued.', true);
+            closeForm('This stub has already been issued.', viewAction);
         } else if (failure.code === 'not_found') {
             draft.resetVersion();
             setRefusal(DRAFT_DELETED);
@@ -71,7 +64,7 @@ export function useStubActions(form: UseFormReturn<StubFormValues>, payee: Payee
         setLastAction('save');
         return save({
             request: () => draft.saveDraft(toStubContent(values)),
-            onSuccess: () => closeEditor('Draft saved'),
+            onSuccess: () => closeForm('Draft saved.'),
             onRefusal: showRefusal,
             onRetry: submitDraft,
         });
@@ -92,7 +85,7 @@ export function useStubActions(form: UseFormReturn<StubFormValues>, payee: Payee
         setLastAction('issue');
         await save({
             request: () => draft.issueDraft(content),
-            onSuccess: () => closeEditor(`Stub issued to ${payee.official_name}`, true),
+            onSuccess: () => closeForm(`Stub issued to ${payee.official_name}.`, viewAction),
             onRefusal: showRefusal,
             onRetry: submitIssue,
         });
@@ -107,7 +100,7 @@ export function useStubActions(form: UseFormReturn<StubFormValues>, payee: Payee
         });
         if (!isConfirmed) return;
         setLastAction('delete');
-        await save({ request: draft.deleteDraft, onSuccess: () => closeEditor('Draft deleted') });
+        await save({ request: draft.deleteDraft, onSuccess: () => closeForm('Draft deleted.') });
     }
 
     function submitDraft(): void {

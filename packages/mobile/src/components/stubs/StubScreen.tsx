@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useGetStubQuery } from '../../state/api/endpoints.generated';
 import { useAppSelector } from '../../state/hooks';
 import { selectCachedStub } from '../../state/pay/paySelectors';
-import { QueryState, Screen, ScreenScroll, StackHeader } from '../common';
+import { QueryScreen } from '../common';
 import { StubDetail } from './StubDetail';
 
 export function StubScreen(): ReactElement {
@@ -12,11 +12,5 @@ export function StubScreen(): ReactElement {
     const query = useGetStubQuery({ id }, { skip: cachedStub !== undefined });
     const stub = cachedStub ?? query.currentData;
     if (stub) return <StubDetail stub={stub} />;
-    return (
-        <Screen header={<StackHeader title="Pay stub" />}>
-            <ScreenScroll>
-                <QueryState query={query} />
-            </ScreenScroll>
-        </Screen>
-    );
+    return <QueryScreen title="Pay stub" query={query} />;
 }

@@ -1,11 +1,11 @@
 import { api, type Dashboard, type GetDashboardApiArg } from '../api/endpoints.generated';
-import { definePagedEndpoint } from '../api/paging';
+import { type Cursor, definePagedEndpoint } from '../api/paging';
 
 export type DashboardFilter = NonNullable<GetDashboardApiArg['filter']>;
 
 const dashboardApi = api.injectEndpoints({
     endpoints: (build) => ({
-        dashboardPages: build.infiniteQuery<Dashboard, { org_id: string; filter: DashboardFilter }, string | null>({
+        dashboardPages: build.infiniteQuery<Dashboard, { org_id: string; filter: DashboardFilter }, Cursor>({
             ...definePagedEndpoint('/dashboard'),
             infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (lastPage) => lastPage.games.next_cursor },
         }),

@@ -1,10 +1,9 @@
 import { api, type GamePage, type OfficialCandidatePage } from '../api/endpoints.generated';
-import { definePagedEndpoint } from '../api/paging';
+import { type Cursor, definePagedEndpoint } from '../api/paging';
 
-export interface GameListQuery {
+interface GameListQuery {
     org_id: string;
     start_date?: string;
-    end_date?: string;
     search?: string;
     league_event?: string;
     venue_name?: string;
@@ -25,8 +24,8 @@ interface CandidateQuery {
 
 const gameApi = api.injectEndpoints({
     endpoints: (build) => ({
-        gameListPages: build.infiniteQuery<GamePage, GameListQuery, string | null>(definePagedEndpoint('/games')),
-        candidatePages: build.infiniteQuery<OfficialCandidatePage, CandidateQuery, string | null>(
+        gameListPages: build.infiniteQuery<GamePage, GameListQuery, Cursor>(definePagedEndpoint('/games')),
+        candidatePages: build.infiniteQuery<OfficialCandidatePage, CandidateQuery, Cursor>(
             definePagedEndpoint('/official-candidates')
         ),
     }),

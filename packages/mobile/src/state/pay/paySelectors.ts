@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { compareNames } from '../../utils/text';
 import type { OwnAssignment, PayStubDetail } from '../api/endpoints.generated';
 import { selectFilteredOrgId } from '../schedule/organizationFilterSlice';
 import { selectOfficialOrganizations } from '../session/memberSelectors';
@@ -14,7 +15,7 @@ function describeUnpaidAmount(assignment: OwnAssignment): Pick<UnpaidGame, 'kind
 }
 
 const selectShownOrganizations = createSelector([selectOfficialOrganizations, selectFilteredOrgId], (organizations, orgId) =>
-    organizations.filter(({ id }) => orgId === null || id === orgId).sort((first, second) => first.name.localeCompare(second.name))
+    organizations.filter(({ id }) => orgId === null || id === orgId).sort((first, second) => compareNames(first.name, second.name))
 );
 
 /** The official's unpaid games and stubs in the filtered organizations, newest first. */

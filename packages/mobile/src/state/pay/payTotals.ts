@@ -1,3 +1,4 @@
+import { sumBy } from '../../utils/numbers';
 import { getLocalDate } from '../../utils/time';
 import type { Game, OwnAssignment, PayLineInput, PayStub } from '../api/endpoints.generated';
 import type { SyncedOrganization } from '../session/memberSelectors';
@@ -28,10 +29,6 @@ export interface PayTotals {
 }
 
 export type StubTotals = Pick<PayStub, 'gross_cents' | 'deductions_cents' | 'net_cents'>;
-
-export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
-    return items.reduce((sum, item) => sum + getValue(item), 0);
-}
 
 function getLocalYear(instant: string | number, timezone: string): string {
     return getLocalDate(instant, timezone).slice(0, 4);

@@ -1,18 +1,17 @@
 import { SERVER_DATA_TAG } from '../api/baseApi';
-import { api, type CancelGamesRequest, type CancelGamesResult, type GamePage } from '../api/endpoints.generated';
-import { definePagedEndpoint } from '../api/paging';
+import { api, type CancelGamesRequest, type CancelGamesResult, type GameSummary } from '../api/endpoints.generated';
+import { defineAllPagesEndpoint } from '../api/paging';
 
 interface ScheduledGameQuery {
     org_id: string;
     start_date: string;
     end_date: string;
     status: 'scheduled';
-    limit: number;
 }
 
 const rainoutApi = api.injectEndpoints({
     endpoints: (build) => ({
-        scheduledGamePages: build.infiniteQuery<GamePage, ScheduledGameQuery, string | null>(definePagedEndpoint('/games')),
+        scheduledGames: build.query<GameSummary[], ScheduledGameQuery>(defineAllPagesEndpoint<GameSummary>('/games')),
         cancellationPreview: build.query<CancelGamesResult, CancelGamesRequest>({
             query: (request) => ({ url: '/games/cancel', method: 'POST', body: { ...request, dry_run: true } }),
             providesTags: [SERVER_DATA_TAG],
@@ -20,4 +19,4 @@ const rainoutApi = api.injectEndpoints({
     }),
 });
 
-export const { useScheduledGamePagesInfiniteQuery, useCancellationPreviewQuery } = rainoutApi;
+export const { useScheduledGamesQuery, useCancellationPreviewQuery } = rainoutApi;

@@ -1,66 +1,16 @@
 import type { ReactElement } from 'react';
-import { useNow } from '../../hooks/useNow';
-import type { DateOrder, GameImportOptions, GameImportReading, ImportQuestion } from '../../state/api/endpoints.generated';
+import type { GameImportOptions, GameImportReading } from '../../state/api/endpoints.generated';
 import { formatDateTime } from '../../utils/timeFormat';
-import {
-    AppText,
-    Button,
-    Notice,
-    type Option,
-    OptionRow,
-    RowCard,
-    SelectField,
-    Sheet,
-    Stepper,
-    ListRow,
-    SwitchRow,
-} from '../common';
+import { Button, Notice, SelectField, Sheet, Stepper, ListRow, SwitchRow } from '../common';
 import { getTimezoneOptions } from '../organization/regionOptions';
+import { DATE_ORDER_OPTIONS } from './importText';
 
 const MIN_YEAR = 2000;
 const MAX_YEAR = 2099;
 
-export const DATE_ORDER_OPTIONS: Option<DateOrder>[] = [
-    { value: 'mdy', label: 'Month first', description: '3/4 is March 4' },
-    { value: 'dmy', label: 'Day first', description: '3/4 is April 3' },
-];
-
-interface OptionsProps {
+interface DateSheetProps {
     options: GameImportOptions;
     onChange: (changes: GameImportOptions) => void;
-}
-
-function Question({ question, options, onChange }: OptionsProps & { question: ImportQuestion }): ReactElement {
-    const currentYear = new Date(useNow()).getFullYear();
-    const yearOptions = [currentYear - 1, currentYear, currentYear + 1].map((year) => ({ value: year, label: String(year) }));
-    const isYear = question.option === 'year';
-    const choices: Option<DateOrder | number>[] = isYear ? yearOptions : DATE_ORDER_OPTIONS;
-    return (
-        <>
-            <AppText variant="heading" role="heading">
-                {isYear ? 'Which year is the first game in?' : 'Does the day or the month come first?'}
-            </AppText>
-            <AppText color="secondaryText">{`Row ${question.row_number} of your file says “${question.sample_value}”.`}</AppText>
-            <RowCard>
-                {choices.map(({ value, ...texts }) => (
-                    <OptionRow
-                        key={value}
-                        {...texts}
-                        isSelected={options[question.option] === value}
-                        onPress={() => onChange({ [question.option]: value })}
-                    />
-                ))}
-            </RowCard>
-        </>
-    );
-}
-
-/** The questions of an `import_ambiguous` refusal. */
-export function DateQuestions({ questions, ...optionsProps }: OptionsProps & { questions: ImportQuestion[] }): ReactElement[] {
-    return questions.map((question) => <Question key={question.option} question={question} {...optionsProps} />);
-}
-
-interface DateSheetProps extends OptionsProps {
     reading: GameImportReading;
     /** The organization's zone, in which the first and last starts are shown. */
     displayTimezone: string;
