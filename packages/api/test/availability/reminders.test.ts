@@ -101,9 +101,24 @@ describe('game reminders', () => {
         await sendRemindersAt(dayOfMarch, time);
         expect(await getReminders(league.official)).toEqual(expectedReminders);
     });
+
+    it('skips an official who has not answered', async () => {
+        await createGameAt(server, league, '11:00');
+        await sendRemindersAt(19, '18:00');
+        expect(await server.getQueuedEventTypes(league.official.id)).not.toContain('game_reminder');
+    });
 });
 
 describe('flag reminders', () => {
+    it.each([
+        ['11:59', [['flag_reminder']]],
+        ['12:00', []],
+    ])('at %s on the day before an open game, sends %j', async (time, expectedReminders) => {
+        await createOpenGameAt(server, league, '11:00');
+        await sendRemindersAt(19, time);
+        expect(await getReminders(league.assigner)).toEqual(expectedReminders);
+    });
+
     it('reminds the assigner once each morning while a game is flagged', async () => {
         await createOpenGameAt(server, league, '11:00');
         await sendRemindersAt(19, '07:00');

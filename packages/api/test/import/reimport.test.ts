@@ -9,6 +9,7 @@ import {
     listStoredGames,
     previewSchedule,
 } from '../support/importFactories.js';
+import { createWorkedGame } from '../support/payFactories.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -68,6 +69,14 @@ describe('matching', () => {
         const firstFile = buildSchedule({ number: '' }, { number: '', date: '5/15/2027' });
 
         const counts = await getCountsOfSecondImport(firstFile, buildSchedule({ number: '', date: '4/24/2027' }));
+
+        expect(counts).toEqual(buildCounts({ created: 1 }));
+    });
+
+    it('does not match a completed game by teams', async () => {
+        await createWorkedGame(server, league, { ...DEFAULT_ROW_GAME, game_number: null, starts_at: '2027-03-06T17:00:00Z' });
+
+        const { counts } = await importSchedule(league, buildSchedule({ number: '' }));
 
         expect(counts).toEqual(buildCounts({ created: 1 }));
     });

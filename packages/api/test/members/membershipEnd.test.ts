@@ -8,6 +8,7 @@ import {
     createMembership,
     getTimeInHours,
 } from '../support/factories.js';
+import { createSecondLeague } from '../support/scheduleFactories.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -115,6 +116,12 @@ describe('POST /memberships/:id/leave', () => {
     it('is allowed with a pending game inside 24 hours', async () => {
         const league = await createLeague(server);
         await createGame(server, league, { starts_at: getTimeInHours(server, 2) });
+        await leaveOrganization(league.official).expect(200);
+    });
+
+    it('is allowed with an accepted game of another organization inside 24 hours', async () => {
+        const league = await createLeague(server);
+        await createAcceptedGame(server, await createSecondLeague(server, league), { starts_at: getTimeInHours(server, 2) });
         await leaveOrganization(league.official).expect(200);
     });
 

@@ -89,6 +89,14 @@ describe('POST /games/:id/complete', () => {
         expect(await getOwedCents(league)).toBe(4500);
     });
 
+    it('clears worked when a ticked pending official declines', async () => {
+        const league = await createLeague(server);
+        const game = await createPendingPastGame(league);
+        await completeGame(league, game, [game.assignments[0].id]).expect(200);
+        const { body } = await league.official.api.post(`/assignments/${game.assignments[0].id}/decline`).expect(200);
+        expect(body).toMatchObject({ status: 'declined', worked: false });
+    });
+
     it('closes the slot of an unticked pending official', async () => {
         const league = await createLeague(server);
         const game = await createPendingPastGame(league);

@@ -82,6 +82,13 @@ describe('POST /payroll/run', () => {
         expect((await draftPayRun(league)).drafts).toMatchObject([{ net_cents: 1000, problem: null }]);
     });
 
+    it('does not change a draft for games after the period', async () => {
+        const league = await createLeague(server);
+        const draft = await createDraft(league, [buildBaseLine(await createWorkedGame(server, league))]);
+        await draftPayRun(league, { period_end: '2027-03-12' });
+        expect(await getAsAssigner(league, `/stubs/${draft.id}`)).toEqual(draft);
+    });
+
     it('includes a draft that only holds an adjustment', async () => {
         const league = await createLeague(server);
         const draft = await createDraft(league, [TRAVEL_LINE]);

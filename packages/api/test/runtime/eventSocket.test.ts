@@ -9,6 +9,7 @@ import { startEventServer } from '../../src/websocket/eventServer.js';
 import { openAuthenticatedSocket, openSocket } from '../support/eventSocket.js';
 import { createGame, createLeague, type TestLeague } from '../support/factories.js';
 import { listenOnLoopback, LOOPBACK, POLLING } from '../support/loopback.js';
+import { buildFullCrew } from '../support/scheduleFactories.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -66,6 +67,18 @@ describe('a write', () => {
         const { messages } = await openAuthenticatedSocket(await startSocketServer(), league.otherOfficial.token);
         await createGame(server, league);
         expect(await getMessagesBeforeMarker(league.otherOfficial.id, messages)).toEqual([{ type: 'ready' }]);
+    });
+});
+
+describe('an answer', () => {
+    it.each(['accept', 'decline'])('is announced to a crew partner on %s', async (answer) => {
+        const game = await createGame(server, league, { slots: buildFullCrew(league) });
+        const { messages } = await openAuthenticatedSocket(await startSocketServer(), league.otherOfficial.token);
+        await league.official.api.post(`/assignments/${game.assignments[0].id}/${answer}`).expect(200);
+        expect(await getMessagesBeforeMarker(league.otherOfficial.id, messages)).toEqual([
+            { type: 'ready' },
+            { type: 'changed', org_id: league.orgId },
+        ]);
     });
 });
 

@@ -94,6 +94,14 @@ describe('POST /assignments/:id/accept', () => {
         expect(await getFirstStatus(game)).toBe('pending');
     });
 
+    it('returns 409 with the new venue when the venue changed', async () => {
+        const game = await createGame(server, league);
+        await putGame(league, game, { venue_name: 'Oak Hill' }).expect(200);
+        const { body } = await postAccept(league.official, game.assignments[0], { venue_name: game.venue_name }).expect(409);
+        expect(body).toMatchObject({ code: 'game_changed', details: { venue_name: 'Oak Hill' } });
+        expect(await getFirstStatus(game)).toBe('pending');
+    });
+
     it('returns 409 for a slot that was reassigned', async () => {
         const game = await createGame(server, league);
         const { body: reassigned } = await putFirstSlot(league, game, { user_id: league.otherOfficial.id }).expect(200);

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createAcceptedGame, createGame, createLeague, getTimeInHours, type TestLeague } from '../support/factories.js';
+import { createAcceptedGame, createGame, createLeague, createRole, getTimeInHours, type TestLeague } from '../support/factories.js';
 import { createCanceledGame, createWorkedGame, getAsAssigner } from '../support/payFactories.js';
 import {
     buildFullCrew,
@@ -65,6 +65,13 @@ describe('POST /games/:id/cancel', () => {
         const game = await createAcceptedGame(server, league, { slots: buildFullCrew(league) });
         const canceled = await cancelGame(league, game, { fee_percent: feePercent });
         expect(canceled.assignments.map((row) => row.cancellation_fee_cents)).toEqual([expectedCents, 0]);
+    });
+
+    it('rounds half of an odd rate up', async () => {
+        const role = await createRole(server, league.orgId, 'Umpire', 4501);
+        const game = await createAcceptedGame(server, league, { slots: [buildSlot(role, league.official)] });
+        const canceled = await cancelGame(league, game, { fee_percent: 50 });
+        expect(canceled.assignments[0].cancellation_fee_cents).toBe(2251);
     });
 
     it('returns 400 for a fee of 30 percent', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { getSortedStatuses } from '../support/accountFactories.js';
 import {
     buildGameBody,
     createGame,
@@ -28,17 +29,12 @@ beforeEach(async () => {
     league = await createLeague(server);
 });
 
-async function getSortedStatuses(requests: PromiseLike<{ status: number }>[]) {
-    const responses = await Promise.all(requests);
-    return responses.map((response) => response.status).toSorted();
-}
-
 describe('concurrent requests', () => {
     it('book an official once across two organizations', async () => {
         const secondLeague = await createSecondLeague(server, league);
         const owners = [league, secondLeague, league, secondLeague];
         const requests = owners.map((owner) => owner.assigner.api.post('/games').send(buildGameBody(server, owner)));
-        expect(await getSortedStatuses(requests)).toEqual([201, 409, 409, 409]);
+        expect(getSortedStatuses(await Promise.all(requests))).toEqual([201, 409, 409, 409]);
     });
 
     it('do not deadlock when two organizations book the same officials in opposite order', async () => {
@@ -51,19 +47,19 @@ describe('concurrent requests', () => {
                 return owner.assigner.api.post('/games').send(buildGameBody(server, owner, values));
             })
         );
-        expect(await getSortedStatuses(requests)).toEqual([201, 201, 201, 201, 409, 409, 409, 409]);
+        expect(getSortedStatuses(await Promise.all(requests))).toEqual([201, 201, 201, 201, 409, 409, 409, 409]);
     });
 
     it('create one game from one id', async () => {
         const body = buildGameBody(server, league, { id: randomUUID() });
         const requests = [body, body, body].map((sameBody) => league.assigner.api.post('/games').send(sameBody));
-        expect(await getSortedStatuses(requests)).toEqual([200, 200, 201]);
+        expect(getSortedStatuses(await Promise.all(requests))).toEqual([200, 200, 201]);
     });
 
     it('apply only one of two edits of the same version', async () => {
         const game = await createGame(server, league);
         const requests = ['Harbor Turf', 'Lincoln School'].map((venueName) => putGame(league, game, { venue_name: venueName }));
-        expect(await getSortedStatuses(requests)).toEqual([200, 409]);
+        expect(getSortedStatuses(await Promise.all(requests))).toEqual([200, 409]);
     });
 
     it('leave the slot pending for the new official when an accept races a reassignment', async () => {
