@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_PACKAGES = [
     '(jest-)?react-native',
     '@react-native',
@@ -12,11 +14,14 @@ const ESM_PACKAGES = [
     '@formatjs',
 ];
 
-function createProject(platform) {
+// Loading the app takes several seconds per file, so Android runs only the tests that reach platform-specific code.
+const ANDROID_TEST_PATTERNS = ['{acceptance,schedule,services,shell,utils}/*', 'accounts/settings'];
+
+function createProject(platform, testPatterns) {
     return {
         displayName: platform,
         preset: `jest-expo/${platform}`,
-        testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+        testMatch: testPatterns.map((pattern) => `<rootDir>/test/${pattern}.test.ts?(x)`),
         resolver: 'react-native-worklets/jest/resolver.js',
         moduleNameMapper: {
             // The Node build of axios sends real requests to the test server.
@@ -31,7 +36,9 @@ function createProject(platform) {
 }
 
 module.exports = {
-    projects: [createProject('ios'), createProject('android')],
+    projects: [createProject('ios', ['**/*']), createProject('android', ANDROID_TEST_PATTERNS)],
+    // The default leaves one core idle, which halves the speed on two cores.
+    maxWorkers: Math.min(availableParallelism(), 4),
     globalSetup: '<rootDir>/test/support/globalSetup.ts',
     globalTeardown: '<rootDir>/test/support/globalTeardown.ts',
     testTimeout: 120_000,

@@ -11,6 +11,7 @@ import { useKeyboardHeight } from './useKeyboardHeight';
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 10_000;
 const MAX_SHORT_MESSAGE_LENGTH = 60;
+const MAX_LINE_COUNT = 5;
 // Clears a tab bar or a footer button.
 const BOTTOM_OFFSET = 72;
 
@@ -31,8 +32,35 @@ function useCoveredHeight(): number {
     return Platform.OS === 'android' ? keyboardHeight + insets.bottom : Math.max(keyboardHeight, insets.bottom);
 }
 
+interface ToastViewProps {
+    toast: Toast;
+    bottom: number;
+    onDismiss: () => void;
+}
+
+function ToastView({ toast: { message, action }, bottom, onDismiss }: ToastViewProps): ReactElement {
+    const isLong = message.length > MAX_SHORT_MESSAGE_LENGTH;
+
+    return (
+        <Snackbar
+            visible
+            duration={action || isLong ? LONG_DURATION_MS : SHORT_DURATION_MS}
+            action={action && { ...action, labelStyle: typography.bodyStrong }}
+            onDismiss={onDismiss}
+            onIconPress={isLong ? onDismiss : undefined}
+            iconAccessibilityLabel="Dismiss"
+            wrapperStyle={[styles.wrapper, { paddingBottom: 0, bottom }]}
+            style={styles.toast}
+        >
+            <AppText variant="secondaryMedium" color="inverseOnSurface" numberOfLines={MAX_LINE_COUNT} maxFontSizeMultiplier={1.4}>
+                {message}
+            </AppText>
+        </Snackbar>
+    );
+}
+
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-    const bottom = useCoveredHeight() + BOTTOM_OFFSET;
+    const coveredHeight = useCoveredHeight();
     const [toast, setToast] = useState<Toast | null>(null);
     const showToast = useCallback<ShowToast>((message, action) => {
         setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, action }));
@@ -44,21 +72,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
         <ToastContext value={showToast}>
             {children}
             {toast && (
-                <Snackbar
+                <ToastView
                     key={toast.id}
-                    visible
-                    duration={
-                        toast.action || toast.message.length > MAX_SHORT_MESSAGE_LENGTH ? LONG_DURATION_MS : SHORT_DURATION_MS
-                    }
-                    action={toast.action && { ...toast.action, labelStyle: typography.bodyStrong }}
+                    toast={toast}
+                    bottom={coveredHeight + BOTTOM_OFFSET}
                     onDismiss={() => setToast((current) => (current === toast ? null : current))}
-                    wrapperStyle={[styles.wrapper, { paddingBottom: 0, bottom }]}
-                    style={styles.toast}
-                >
-                    <AppText variant="secondaryMedium" color="inverseOnSurface">
-                        {toast.message}
-                    </AppText>
-                </Snackbar>
+                />
             )}
         </ToastContext>
     );

@@ -6,7 +6,7 @@ const KEY_PREFIX = 'cache/';
 // Android cannot read back a value over about 2 MB. A UTF-16 code unit takes at most 3 bytes.
 const MAX_CHUNK_LENGTH = 300_000;
 
-export type CacheName = 'sync' | 'syncedAt' | 'dashboard';
+type CacheName = 'sync' | 'syncedAt' | 'dashboard';
 
 interface CacheHeader {
     version: number;

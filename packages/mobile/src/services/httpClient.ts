@@ -1,7 +1,7 @@
 import { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse, create, isAxiosError } from 'axios';
 import { type ApiFailure, isErrorBody, UNEXPECTED_FAILURE, UNREACHABLE_FAILURE } from './apiFailure';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export function createHttpClient(apiUrl: string): AxiosInstance {
     return create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, validateStatus: (status) => status < 400 });

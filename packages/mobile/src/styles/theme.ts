@@ -78,7 +78,7 @@ const darkPalette: Palette = {
 };
 
 export type ColorName = keyof Palette;
-export type AppTheme = MD3Theme & { colors: Palette };
+type AppTheme = MD3Theme & { colors: Palette };
 export type Tone = 'neutral' | 'success' | 'warning' | 'error' | 'info';
 
 export const COLORS_BY_TONE: Record<Tone, { tint: ColorName; text: ColorName }> = {

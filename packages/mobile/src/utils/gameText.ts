@@ -8,9 +8,13 @@ interface GameTeams {
     away_team?: string | null;
 }
 
+// League files often name a field by its number or letter alone: "1", "2B", "A".
+const FIELD_NUMBER_PATTERN = /^(\d{1,3}[a-z]?|[a-z]\d{0,2})$/i;
+
 /** "Riverside Park, Field 1" */
 export function formatVenue(game: GameVenue): string {
-    return [game.venue_name, game.playing_field_name].filter(Boolean).join(', ') || 'Venue to be announced';
+    const fieldName = game.playing_field_name?.replace(FIELD_NUMBER_PATTERN, 'Field $1');
+    return [game.venue_name, fieldName].filter(Boolean).join(', ') || 'Venue to be announced';
 }
 
 /** "Rapids vs Northside FC", or null for a game without teams. */

@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 
-export const MAX_AMOUNT_CENTS = 100_000_000;
+const MAX_AMOUNT_CENTS = 100_000_000;
 
 interface CurrencyFormat {
     numberFormat: Intl.NumberFormat;

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createAcceptedGame, createLeague, createUser, type TestUser } from '../support/league';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
+import { pauseRequests } from '../support/testStore';
 
 const NO_ACCESS_TITLE = 'Ask your league for access';
 
@@ -152,6 +153,22 @@ describe('Edit organization', () => {
         await createAcceptedGame(league);
         await renderApp({ user: league.assigner, path: '/organization/edit' });
         await waitFor(() => expect(screen.getByRole('button', { name: /^Currency/ })).toBeDisabled());
+    });
+
+    it('does not close another screen when a slow save ends after the form was left', async () => {
+        const { store } = await renderApp({ user: (await createLeague()).assigner });
+        await pressControl('Settings', 'tab');
+        await pressControl('Edit organization');
+        await typeText('Organization name', 'Valley Soccer');
+        const resumeRequests = pauseRequests(store);
+        await pressControl('Save');
+        await pressControl('Close');
+        await pressControl('Discard');
+
+        resumeRequests();
+
+        await screen.findByText('Organization saved.');
+        expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
     });
 
     it('asks before discarding changes', async () => {

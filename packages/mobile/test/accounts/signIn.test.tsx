@@ -77,7 +77,7 @@ describe('code entry', () => {
         await waitFor(async () => expect(await services.tokenStore.load()).not.toBeNull());
     });
 
-    it('shows the tries left after a wrong code', async () => {
+    it('shows the remaining attempts after a wrong code', async () => {
         const { code, services } = await openCodeEntry();
         await typeText(CODE_LABEL, createWrongCode(code));
         expect(await screen.findByText('That code doesn’t match. 4 tries left.')).toBeOnTheScreen();

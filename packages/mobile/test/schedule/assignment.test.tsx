@@ -52,14 +52,24 @@ describe('accepting', () => {
 });
 
 describe('declining', () => {
-    it('sends the reason and returns to Schedule', async () => {
+    async function declineWithReason() {
         const { league, game } = await renderPendingGame();
 
         await pressControl('Decline');
         await typeText('Reason (optional)', 'Out of town until Sunday');
         await pressControl('Decline game');
 
+        return { league, game };
+    }
+
+    it('returns to Schedule, where the game shows as declined', async () => {
+        await declineWithReason();
         expect(await screen.findByRole('button', { name: /^U16 Boys,.*Declined$/ })).toBeOnTheScreen();
+    });
+
+    it('sends the reason', async () => {
+        const { league, game } = await declineWithReason();
+        await screen.findByText('Game declined');
         expect(await getFirstSlot(league, game)).toMatchObject({ status: 'declined', decline_reason: 'Out of town until Sunday' });
     });
 

@@ -1,9 +1,9 @@
 import type { AppServices, StoredSession, TokenStore } from '../../src/services/types';
 import { sessionEnded, sessionStarted } from '../../src/state/session/sessionSlice';
-import { createAppStore } from '../../src/state/store';
+import { type AppStore, createAppStore } from '../../src/state/store';
 import { API_URL } from './league';
 
-const runningStores = new Set<ReturnType<typeof createAppStore>>();
+const runningStores = new Set<AppStore>();
 
 afterEach(() => {
     runningStores.forEach((store) => store.dispatch(sessionEnded()));
@@ -31,4 +31,14 @@ export function createSignedInStore(session: StoredSession, overrides: Partial<A
     runningStores.add(store);
     store.dispatch(sessionStarted(session));
     return { store, services };
+}
+
+/** Delays the store's requests other than /sync until the returned function is called. */
+export function pauseRequests(store: AppStore) {
+    let resumeRequests;
+    const resumed = new Promise((resolve) => (resumeRequests = resolve));
+    store.dispatch((_dispatch, _getState, { httpClient }) =>
+        httpClient.interceptors.request.use((config) => (config.url === '/sync' ? config : resumed.then(() => config)))
+    );
+    return resumeRequests;
 }

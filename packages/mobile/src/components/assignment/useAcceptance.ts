@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useSave } from '../../hooks/useSave';
 import type { ApiFailure } from '../../services/apiFailure';
-import { useAcceptAssignmentMutation } from '../../state/api/endpoints.generated';
+import { type AcceptAssignmentRequest, useAcceptAssignmentMutation } from '../../state/api/endpoints.generated';
 import { getDisplayedValues, needsWorkConfirmation, type ScheduleEntry } from '../../state/schedule/scheduleEntries';
 import { useReturnToSchedule } from './useReturnToSchedule';
 
@@ -18,7 +18,7 @@ export function useAcceptance(entry: ScheduleEntry): Acceptance {
     const [acceptAssignment] = useAcceptAssignmentMutation();
     const { save, isSaving } = useSave();
     // A live update can change the screen just before the tap, so Accept sends the values that it opened with.
-    const [displayedValues, setDisplayedValues] = useState(() => getDisplayedValues(entry));
+    const [displayedValues, setDisplayedValues] = useState<AcceptAssignmentRequest>(() => getDisplayedValues(entry));
     const [changeMessage, setChangeMessage] = useState<string | null>(null);
 
     function showChange({ code, message, details }: ApiFailure): boolean {

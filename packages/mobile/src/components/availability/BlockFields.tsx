@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { layout } from '../../styles/layout';
-import { spacing } from '../../styles/theme';
-import { DateTimeField, RowCard, SwitchRow } from '../common';
+import { DateTimeField, FieldRow, RowCard, SwitchRow } from '../common';
 import { type BlockValues, validateEndTime, validateFirstDate, validateLastDate } from './blockForm';
 import { WeekdaysField } from './WeekdaysField';
 
@@ -20,11 +19,7 @@ interface WallClockFieldProps extends FieldsProps {
 
 function WallClockField({ control, name, validate, ...fieldProps }: WallClockFieldProps): ReactElement {
     const { field, fieldState } = useController({ control, name, rules: { validate } });
-    return (
-        <View style={styles.field}>
-            <DateTimeField {...fieldProps} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
-        </View>
-    );
+    return <DateTimeField {...fieldProps} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
 }
 
 function SwitchField({ control, name, title }: FieldsProps & { name: 'isAllDay' | 'hasLastDate'; title: string }): ReactElement {
@@ -38,17 +33,17 @@ function SwitchField({ control, name, title }: FieldsProps & { name: 'isAllDay' 
 
 function TimeFields({ control }: FieldsProps): ReactElement {
     return (
-        <View style={styles.fieldRow}>
+        <FieldRow>
             <WallClockField control={control} name="startTime" mode="time" label="From" />
             <WallClockField control={control} name="endTime" mode="time" label="To" validate={validateEndTime} />
-        </View>
+        </FieldRow>
     );
 }
 
 function DateFields({ control, today, hasLastDate }: FieldsProps & { today: string; hasLastDate: boolean }): ReactElement {
     const isSingleDate = useWatch({ control, name: 'kind' }) === 'hours';
     return (
-        <View style={styles.fieldRow}>
+        <FieldRow>
             <WallClockField
                 control={control}
                 name="firstDate"
@@ -59,7 +54,7 @@ function DateFields({ control, today, hasLastDate }: FieldsProps & { today: stri
             {hasLastDate && (
                 <WallClockField control={control} name="lastDate" mode="date" label="Last day" validate={validateLastDate} />
             )}
-        </View>
+        </FieldRow>
     );
 }
 
@@ -85,8 +80,3 @@ export function BlockFields({ control, today }: FieldsProps & { today: string })
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    fieldRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-    field: { flexGrow: 1, flexBasis: 130 },
-});

@@ -14,7 +14,7 @@ export const DAY_APPEARANCES = {
     partlyBlocked: { fill: 'errorTint', text: 'error' },
 } satisfies Record<string, { fill: ColorName; text: ColorName }>;
 
-export type DayAppearance = keyof typeof DAY_APPEARANCES;
+type DayAppearance = keyof typeof DAY_APPEARANCES;
 
 interface DayCellProps {
     date: string;

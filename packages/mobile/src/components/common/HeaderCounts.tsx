@@ -4,7 +4,7 @@ import { type ColorName, spacing, useAppTheme } from '../../styles/theme';
 import { formatNumber } from '../../utils/text';
 import { AppText } from './AppText';
 
-export interface HeaderCount {
+interface HeaderCount {
     label: string;
     /** Undefined while it is loading. */
     value: number | undefined;

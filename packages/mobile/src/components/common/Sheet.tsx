@@ -1,4 +1,11 @@
-import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+    BottomSheetBackdrop,
+    type BottomSheetBackdropProps,
+    type BottomSheetBackgroundProps,
+    BottomSheetHandle,
+    type BottomSheetHandleProps,
+    BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import { createContext, type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
@@ -23,6 +30,19 @@ export interface SheetProps {
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
     return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.55} accessibilityLabel="Close" />;
+}
+
+// The default background and handle are announced as adjustable controls, ahead of the sheet's title.
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+    return <View style={style} />;
+}
+
+function Handle(props: BottomSheetHandleProps): ReactElement {
+    return (
+        <View aria-hidden>
+            <BottomSheetHandle {...props} />
+        </View>
+    );
 }
 
 /** Subscribes once, because the latest subscription is called first and must be that of the topmost sheet or dialog. */
@@ -74,6 +94,8 @@ function OpenSheet({ onClose, snapPoints, isContentDraggable = true, children }:
                     keyboardBlurBehavior="restore"
                     onClose={onClose}
                     backdropComponent={Backdrop}
+                    backgroundComponent={Background}
+                    handleComponent={Handle}
                     backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
                     handleIndicatorStyle={[styles.handle, { backgroundColor: colors.outline }]}
                 >
@@ -108,6 +130,6 @@ export function Sheet({ title, subtitle, children, ...frameProps }: SheetProps):
 }
 
 const styles = StyleSheet.create({
-    background: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+    background: { pointerEvents: 'none', borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
     handle: { width: 36 },
 });

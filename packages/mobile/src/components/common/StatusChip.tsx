@@ -22,7 +22,7 @@ const TAGS_BY_STATUS = {
     issued: { label: 'Issued', tone: 'success', icon: 'lock-outline' },
 } satisfies Record<string, TagProps>;
 
-export type ChipStatus = keyof typeof TAGS_BY_STATUS;
+type ChipStatus = keyof typeof TAGS_BY_STATUS;
 
 export function getStatusLabel(status: ChipStatus): string {
     return TAGS_BY_STATUS[status].label;

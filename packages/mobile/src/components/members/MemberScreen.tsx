@@ -6,7 +6,7 @@ import { useOrganization } from '../../hooks/useOrganization';
 import { type MembershipDetail, useGetMembershipQuery } from '../../state/api/endpoints.generated';
 import { MEMBER_ROLE_LABELS } from '../../utils/memberText';
 import { formatDateTime } from '../../utils/timeFormat';
-import { AppText, Button, ButtonRow, EmptyState, Notice, QueryState, Screen, ScreenScroll, StackHeader } from '../common';
+import { AppText, Button, ButtonRow, EmptyState, Notice, QueryScreen, Screen, ScreenScroll, StackHeader } from '../common';
 import { OwedCard, QualificationsSection, UpcomingGamesSection } from './MemberSections';
 import { MemberStatusTag } from './MemberStatusTag';
 import { getMemberName, isCurrentMember } from './memberText';
@@ -121,15 +121,7 @@ export function MemberScreen(): ReactElement {
     const { id } = useLocalSearchParams<{ id: string }>();
     const query = useGetMembershipQuery({ id });
     const member = query.currentData;
-    if (!member) {
-        return (
-            <Screen header={<StackHeader title="Member" />}>
-                <ScreenScroll>
-                    <QueryState query={query} />
-                </ScreenScroll>
-            </Screen>
-        );
-    }
+    if (!member) return <QueryScreen title="Member" query={query} />;
     return (
         <Screen
             header={<MemberHeader member={member} />}

@@ -1,9 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useOrganization } from '../../hooks/useOrganization';
-import { useSave } from '../../hooks/useSave';
 import { useToast } from '../../hooks/useToast';
-import { type MemberGame, type MembershipDetail, useUpdateMembershipMutation } from '../../state/api/endpoints.generated';
+import {
+    type MemberGame,
+    type Membership,
+    type MembershipDetail,
+    useUpdateMembershipMutation,
+} from '../../state/api/endpoints.generated';
 import { formatVenue } from '../../utils/gameText';
 import { formatMoney } from '../../utils/money';
 import { formatCount, joinDetails } from '../../utils/text';
@@ -33,19 +37,15 @@ export function OwedCard({ member }: SectionProps): ReactElement {
 
 export function QualificationsSection({ member }: SectionProps): ReactElement {
     const showToast = useToast();
-    const { save, isSaving } = useSave();
     const [updateMembership] = useUpdateMembershipMutation();
 
-    function saveChange(change: Qualifications): Promise<void> {
-        return save({
-            request: () => updateMembership({ id: member.id, updateMembershipRequest: change }).unwrap(),
-            onSuccess: () => showToast('Qualifications saved.'),
-        });
+    function storeChange(change: Qualifications): Promise<Membership> {
+        return updateMembership({ id: member.id, updateMembershipRequest: change }).unwrap();
     }
 
     return (
         <Section title="Qualifications">
-            <QualificationsCard value={member} onChange={saveChange} disabled={isSaving} />
+            <QualificationsCard value={member} storeChange={storeChange} onChange={() => showToast('Qualifications saved.')} />
         </Section>
     );
 }

@@ -9,10 +9,10 @@ import {
     useUpdateOrganizationMutation,
 } from '../../state/api/endpoints.generated';
 import { showFieldErrors } from '../../utils/forms';
-import { Button, Notice, QueryState, RowCard, Screen, ScreenScroll, StackHeader, SwitchRow } from '../common';
+import { Button, Notice, QueryScreen, RowCard, Screen, ScreenScroll, StackHeader, SwitchRow } from '../common';
 import { ORGANIZATION_FIELD_NAMES, OrganizationFields, type OrganizationValues } from './OrganizationFields';
 
-const HEADER = <StackHeader title="Edit organization" isForm />;
+const TITLE = 'Edit organization';
 
 function OrganizationForm({ organization }: { organization: OrganizationDetail }): ReactElement {
     const { id, name, currency, timezone, reminders_enabled } = organization;
@@ -40,7 +40,10 @@ function OrganizationForm({ organization }: { organization: OrganizationDetail }
     }
 
     return (
-        <Screen header={HEADER} footer={<Button label="Save" loading={isSaving} onPress={submitForm} />}>
+        <Screen
+            header={<StackHeader title={TITLE} isForm />}
+            footer={<Button label="Save" loading={isSaving} onPress={submitForm} />}
+        >
             <ScreenScroll>
                 <OrganizationFields control={control} isCurrencyLocked={organization.is_currency_locked} />
                 {formState.dirtyFields.currency && (
@@ -69,11 +72,5 @@ function OrganizationForm({ organization }: { organization: OrganizationDetail }
 export function EditOrganizationScreen(): ReactElement {
     const query = useGetOrganizationQuery({ id: useOrganization().id });
     if (query.data) return <OrganizationForm organization={query.data} />;
-    return (
-        <Screen header={HEADER}>
-            <ScreenScroll>
-                <QueryState query={query} />
-            </ScreenScroll>
-        </Screen>
-    );
+    return <QueryScreen title={TITLE} isForm query={query} />;
 }

@@ -11,7 +11,7 @@ import { type DraftSheetProps, useSheetDraft } from './useSheetDraft';
 const MAX_GAMES_PER_DAY = 20;
 
 export function RolesSheet(props: DraftSheetProps<string[]>): ReactElement {
-    const { value: roleIds, setValue, submitValue, sheetKey, requestClose } = useSheetDraft(props);
+    const { value: roleIds, setValue, submitValue, isSaving, sheetKey, requestClose } = useSheetDraft(props);
     const roles = useAppSelector(selectOrganizationRoles);
     const listedRoles = roles.filter((role) => role.retired_at === null || props.initialValue.includes(role.id));
     return (
@@ -28,7 +28,7 @@ export function RolesSheet(props: DraftSheetProps<string[]>): ReactElement {
                     />
                 ))}
             </View>
-            <Button label="Done" onPress={submitValue} />
+            <Button label="Done" loading={isSaving} onPress={submitValue} />
         </Sheet>
     );
 }
@@ -42,7 +42,7 @@ interface NamesSheetProps extends DraftSheetProps<string[]> {
 }
 
 function NamesSheet({ title, noun, knownNames, query, ...draftProps }: NamesSheetProps): ReactElement {
-    const { value: names, setValue, submitValue, sheetKey, requestClose } = useSheetDraft(draftProps);
+    const { value: names, setValue, submitValue, isSaving, sheetKey, requestClose } = useSheetDraft(draftProps);
     const [searchText, setSearchText] = useState('');
     const listedNames = [...names, ...draftProps.initialValue, ...(knownNames ?? [])];
     const header = (
@@ -72,7 +72,7 @@ function NamesSheet({ title, noun, knownNames, query, ...draftProps }: NamesShee
             empty={
                 <AppText color="secondaryText">{`The ${noun}s of your games show up here. Type a name to add one now.`}</AppText>
             }
-            footer={<Button label="Done" onPress={submitValue} />}
+            footer={<Button label="Done" loading={isSaving} onPress={submitValue} />}
         />
     );
 }
@@ -93,12 +93,12 @@ export function VenuesSheet(props: DraftSheetProps<string[]>): ReactElement {
 }
 
 export function DailyLimitSheet(props: DraftSheetProps<number>): ReactElement {
-    const { value, setValue, submitValue, sheetKey, requestClose } = useSheetDraft(props);
+    const { value, setValue, submitValue, isSaving, sheetKey, requestClose } = useSheetDraft(props);
     const stepper = <Stepper label="Games a day" value={value} min={1} max={MAX_GAMES_PER_DAY} onChange={setValue} />;
     return (
         <Sheet key={sheetKey} title="Daily limit" subtitle="Auto-assign never gives them more." onClose={requestClose}>
             <ListRow title="Most games a day" trailing={stepper} />
-            <Button label="Done" onPress={submitValue} />
+            <Button label="Done" loading={isSaving} onPress={submitValue} />
         </Sheet>
     );
 }

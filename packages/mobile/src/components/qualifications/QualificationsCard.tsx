@@ -6,6 +6,7 @@ import { formatCount } from '../../utils/text';
 import { type IconName, ListRow, RowCard } from '../common';
 import { DailyLimitSheet, LeaguesSheet, RolesSheet, VenuesSheet } from './QualificationSheets';
 import { formatNames, getRoleNames } from './qualificationText';
+import type { DraftSheetProps } from './useSheetDraft';
 
 const DEFAULT_GAMES_PER_DAY = 4;
 
@@ -18,10 +19,11 @@ interface QualificationsCardProps {
     value: Qualifications;
     /** Called with the one field that was edited. */
     onChange: (change: Qualifications) => void;
-    disabled?: boolean;
+    /** If set, `onChange` is called only after this request has stored the change. */
+    storeChange?: (change: Qualifications) => Promise<unknown>;
 }
 
-export function QualificationsCard({ value, onChange, disabled }: QualificationsCardProps): ReactElement {
+export function QualificationsCard({ value, onChange, storeChange }: QualificationsCardProps): ReactElement {
     const {
         qualified_role_ids: roleIds,
         qualified_leagues: leagues,
@@ -30,10 +32,18 @@ export function QualificationsCard({ value, onChange, disabled }: Qualifications
     } = value;
     const roles = useAppSelector(selectOrganizationRoles);
     const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
-    const closeSheet = (): void => setOpenSheet(null);
+
+    function getSheetProps<Value>(field: keyof Qualifications, initialValue: Value): DraftSheetProps<Value> {
+        return {
+            initialValue,
+            storeValue: storeChange && ((newValue) => storeChange({ [field]: newValue })),
+            onDone: (newValue) => onChange({ [field]: newValue }),
+            onClose: () => setOpenSheet(null),
+        };
+    }
 
     function renderRow(title: SheetName, icon: IconName, text = 'No change'): ReactElement {
-        return <ListRow icon={icon} title={title} subtitle={text} disabled={disabled} onPress={() => setOpenSheet(title)} />;
+        return <ListRow icon={icon} title={title} subtitle={text} onPress={() => setOpenSheet(title)} />;
     }
 
     return (
@@ -44,33 +54,11 @@ export function QualificationsCard({ value, onChange, disabled }: Qualifications
                 {renderRow('Venues', 'map-marker-outline', venues && formatNames(venues, 'venues'))}
                 {renderRow('Daily limit', 'calendar-today', gameLimit ? `${formatCount(gameLimit, 'game')} a day` : undefined)}
             </RowCard>
-            {openSheet === 'Roles' && (
-                <RolesSheet
-                    initialValue={roleIds ?? []}
-                    onDone={(ids) => onChange({ qualified_role_ids: ids })}
-                    onClose={closeSheet}
-                />
-            )}
-            {openSheet === 'Leagues' && (
-                <LeaguesSheet
-                    initialValue={leagues ?? []}
-                    onDone={(names) => onChange({ qualified_leagues: names })}
-                    onClose={closeSheet}
-                />
-            )}
-            {openSheet === 'Venues' && (
-                <VenuesSheet
-                    initialValue={venues ?? []}
-                    onDone={(names) => onChange({ qualified_venues: names })}
-                    onClose={closeSheet}
-                />
-            )}
+            {openSheet === 'Roles' && <RolesSheet {...getSheetProps('qualified_role_ids', roleIds ?? [])} />}
+            {openSheet === 'Leagues' && <LeaguesSheet {...getSheetProps('qualified_leagues', leagues ?? [])} />}
+            {openSheet === 'Venues' && <VenuesSheet {...getSheetProps('qualified_venues', venues ?? [])} />}
             {openSheet === 'Daily limit' && (
-                <DailyLimitSheet
-                    initialValue={gameLimit ?? DEFAULT_GAMES_PER_DAY}
-                    onDone={(gameCount) => onChange({ max_games_per_day: gameCount })}
-                    onClose={closeSheet}
-                />
+                <DailyLimitSheet {...getSheetProps('max_games_per_day', gameLimit ?? DEFAULT_GAMES_PER_DAY)} />
             )}
         </>
     );

@@ -12,7 +12,7 @@ import {
     EmptyState,
     FormTextField,
     IconButton,
-    QueryState,
+    QueryScreen,
     RowCard,
     Screen,
     ScreenScroll,
@@ -93,14 +93,11 @@ export function EditTemplateScreen(): ReactElement {
     if (loadedTemplate && !template) setTemplate(loadedTemplate);
 
     if (template) return <TemplateEditor template={template} />;
+    if (!query.data) return <QueryScreen title={EDIT_TITLE} isForm query={query} />;
     return (
         <Screen header={<StackHeader isForm title={EDIT_TITLE} />}>
             <ScreenScroll>
-                {query.data ? (
-                    <EmptyState icon="file-question-outline" title="No longer here" message="This template has been deleted." />
-                ) : (
-                    <QueryState query={query} />
-                )}
+                <EmptyState icon="file-question-outline" title="No longer here" message="This template has been deleted." />
             </ScreenScroll>
         </Screen>
     );

@@ -2,7 +2,7 @@ import type { LeagueTemplate, OfficiatingRole, UpdateLeagueTemplateRequest } fro
 
 const DEFAULT_DURATION_MIN = 90;
 
-export interface TemplateRateValues {
+interface TemplateRateValues {
     role: OfficiatingRole;
     /** False means that the role's base rate applies. */
     isEnabled: boolean;

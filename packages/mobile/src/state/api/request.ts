@@ -3,7 +3,7 @@ import { type ApiFailure, isRetryable, UNEXPECTED_FAILURE } from '../../services
 import { describeHttpError, getRouteTemplate } from '../../services/httpClient';
 import type { AppServices } from '../../services/types';
 import { selectToken, type SessionRoot, sessionEnded } from '../session/sessionSlice';
-import { accessLost, connectionChanged, selectIsOffline, type SyncRoot } from '../sync/syncSlice';
+import { accessLost, connectionChanged, selectIsOffline, selectSyncData, type SyncRoot } from '../sync/syncSlice';
 
 export interface ThunkExtra {
     services: AppServices;
@@ -16,7 +16,7 @@ export interface RequestContext {
     extra: ThunkExtra;
 }
 
-export type RequestResult<Data> = { response: AxiosResponse<Data> } | { error: ApiFailure };
+type RequestResult<Data> = { response: AxiosResponse<Data> } | { error: ApiFailure };
 
 function handleFailure(failure: ApiFailure, config: AxiosRequestConfig, { dispatch, getState, extra }: RequestContext): void {
     // While offline, every retry fails; only the first failure is reported.
@@ -24,12 +24,16 @@ function handleFailure(failure: ApiFailure, config: AxiosRequestConfig, { dispat
         extra.services.crashReporter.recordApiFailure(getRouteTemplate(config));
     dispatch(connectionChanged({ isOffline: failure.code === 'unreachable' || failure.code === 'service_unavailable' }));
     if (failure.code === 'unauthenticated') dispatch(sessionEnded());
-    if (failure.code === 'membership_revoked' || failure.code === 'role_required') dispatch(accessLost());
+}
+
+function isAccessDenied({ code }: ApiFailure): boolean {
+    return code === 'membership_revoked' || code === 'role_required';
 }
 
 /** Sends every request of the app: adds the token, tracks the connection, and reacts to 401 and 403. */
 export async function sendRequest<Data>(config: AxiosRequestConfig, context: RequestContext): Promise<RequestResult<Data>> {
     const token = selectToken(context.getState());
+    const memberships = selectSyncData(context.getState())?.memberships;
     const headers = { ...config.headers, Authorization: token ? `Bearer ${token}` : undefined };
     const result = await context.extra.httpClient.request<Data>({ ...config, headers }).then(
         (response) => ({ response }),
@@ -41,5 +45,9 @@ export async function sendRequest<Data>(config: AxiosRequestConfig, context: Req
 
     if ('error' in result) handleFailure(result.error, config, context);
     else context.dispatch(connectionChanged({ isOffline: false }));
+
+    // If the memberships changed during the request, the cache has been replaced already.
+    const hasSameMemberships = selectSyncData(context.getState())?.memberships === memberships;
+    if ('error' in result && isAccessDenied(result.error) && hasSameMemberships) context.dispatch(accessLost());
     return result;
 }

@@ -5,7 +5,7 @@ import type { RootState } from '../store';
 import { selectSyncData, type SyncData } from '../sync/syncSlice';
 
 export type SyncedOrganization = SyncData['organizations'][number];
-export type SyncedMembership = SyncData['memberships'][number];
+type SyncedMembership = SyncData['memberships'][number];
 
 export interface OwnMembership {
     membership: SyncedMembership;
