@@ -37,7 +37,7 @@ async function closeOrganization(write: OrganizationWrite, userId: string): Prom
 async function leaveOrganization(write: OrganizationWrite, userId: string, memberships: Membership[]): Promise<void> {
     for (const membership of memberships.filter(({ org_id }) => org_id === write.organization.id)) {
         if (await isLastAssigner(write.db, membership)) await closeOrganization(write, userId);
-        await endMembership(write, membership);
+        await endMembership(write, membership, { isVoluntary: true });
     }
 }
 

@@ -1,8 +1,7 @@
 import type { AppContext } from '../../context.js';
 import { ApiError } from '../../errors.js';
 import type { Assignment } from '../../schemas/assignment.schema.js';
-import { loadActiveAssigners } from '../members/membershipQueries.js';
-import type { OrganizationWrite } from '../write/organizationWrite.js';
+import { notifyAssigners } from '../members/notifyAssigners.js';
 import { answerAssignment, createClosedError } from './ownAssignment.js';
 
 function requireDeclinable(assignment: Assignment, now: Date): void {
@@ -13,12 +12,6 @@ function requireDeclinable(assignment: Assignment, now: Date): void {
         throw new ApiError('decline_deadline_passed', 'It’s too late to decline this game here. Contact your assigner.', {
             decline_deadline,
         });
-    }
-}
-
-async function notifyAssigners(write: OrganizationWrite, assignmentId: string): Promise<void> {
-    for (const assigner of await loadActiveAssigners(write.db, write.organization.id)) {
-        write.changes.notifyUser(assigner.id, { type: 'assignment_declined', assignment_id: assignmentId });
     }
 }
 
@@ -45,6 +38,6 @@ export function declineAssignment(
             .where('id', '=', assignmentId)
             .execute();
         write.changes.markGameChanged(assignment.game_id);
-        await notifyAssigners(write, assignmentId);
+        await notifyAssigners(write, [{ type: 'assignment_declined', assignment_id: assignmentId }]);
     });
 }

@@ -1,10 +1,14 @@
 import type { OrganizationWrite } from '../write/organizationWrite.js';
 import { planNoChange, reopenSlot } from './planGame.js';
 import { savePlans } from './savePlans.js';
+import { isHeld } from './slotRows.js';
 import { loadGamesWhere } from './storedGame.js';
 
-/** Reopens the user's slots in the organization's games that have not started. Locks no user but `userId`. */
-export async function removeOfficialFromFutureGames(write: OrganizationWrite, userId: string): Promise<void> {
+/**
+ * Reopens the user's slots in the organization's games that have not started, and returns the ids of the rows that were
+ * pending or accepted. Locks no user but `userId`.
+ */
+export async function removeOfficialFromFutureGames(write: OrganizationWrite, userId: string): Promise<string[]> {
     const gameIds = write.db
         .selectFrom('assignments')
         .select('game_id')
@@ -19,4 +23,5 @@ export async function removeOfficialFromFutureGames(write: OrganizationWrite, us
             .reduce((plan, row) => reopenSlot(plan, row.id, 'member_revoked'), planNoChange(game))
     );
     await savePlans(write, plans);
+    return games.flatMap((game) => game.assignments.filter((row) => row.user_id === userId && isHeld(row))).map((row) => row.id);
 }

@@ -9,6 +9,7 @@ import { removeOfficialFromFutureGames } from '../games/removeOfficial.js';
 import { type OrganizationWrite, writeAsMember } from '../write/organizationWrite.js';
 import { markInviteesChanged } from './invites.js';
 import { getMembership } from './membershipQueries.js';
+import { notifyAssigners } from './notifyAssigners.js';
 import { writeToOwnMembership } from './ownMembership.js';
 
 export async function isLastAssigner(db: Database, membership: Membership): Promise<boolean> {
@@ -25,11 +26,20 @@ export async function isLastAssigner(db: Database, membership: Membership): Prom
     return otherAssigner === undefined;
 }
 
-/** Sets the status to revoked, and reopens an official's slots in games that have not started. */
-export async function endMembership(write: OrganizationWrite, membership: Membership): Promise<Membership> {
+/**
+ * Sets the status to revoked, and reopens an official's slots in games that have not started.
+ * If the member chose to leave, the assigners are notified of those slots.
+ */
+export async function endMembership(
+    write: OrganizationWrite,
+    membership: Membership,
+    { isVoluntary = false } = {}
+): Promise<Membership> {
     if (membership.status === 'revoked') return membership;
     if (membership.role === 'official' && membership.user_id !== null) {
-        await removeOfficialFromFutureGames(write, membership.user_id);
+        const assignmentIds = await removeOfficialFromFutureGames(write, membership.user_id);
+        const events = assignmentIds.map((id) => ({ type: 'official_left' as const, assignment_id: id }));
+        if (isVoluntary) await notifyAssigners(write, events);
     }
     await write.db.updateTable('memberships').set({ status: 'revoked' }).where('id', '=', membership.id).execute();
     await markInviteesChanged(write, [membership.invited_email]);
@@ -73,6 +83,6 @@ export function leaveMembership(context: AppContext, userId: string, membershipI
     return writeToOwnMembership(context, userId, membershipId, async (write, membership) => {
         await requireOtherAssigner(write.db, membership);
         await requireNoImminentGame(write, membership);
-        return endMembership(write, membership);
+        return endMembership(write, membership, { isVoluntary: true });
     });
 }

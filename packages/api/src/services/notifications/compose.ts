@@ -18,6 +18,7 @@ const SUMMARY_BY_TYPE: Record<Notice['type'], { label: string; screen: PushTarge
     game_changed: { label: 'games changed', screen: 'schedule' },
     game_canceled: { label: 'games canceled', screen: 'schedule' },
     assignment_declined: { label: 'assignments declined', screen: 'dashboard' },
+    official_left: { label: 'slots are open again', screen: 'dashboard' },
     confirmation_requested: { label: 'games to confirm for pay', screen: 'review' },
     game_payable: { label: 'games completed', screen: 'pay' },
     stub_issued: { label: 'new pay stubs', screen: 'pay' },

@@ -17,6 +17,7 @@ export type NotificationEvent =
     | { type: 'game_changed'; assignment_id: string; previous: GameSnapshot }
     | { type: 'game_canceled'; assignment_id: string; previous: GameSnapshot }
     | { type: 'assignment_declined'; assignment_id: string }
+    | { type: 'official_left'; assignment_id: string }
     | { type: 'confirmation_requested'; assignment_id: string }
     | { type: 'game_payable'; assignment_id: string }
     | { type: 'stub_issued'; stub_id: string }

@@ -47,8 +47,10 @@ function describeAssignmentEvent(state: NotificationState, event: AssignmentEven
             const body = joinSentences(`${assignment.official_name} declined ${slot}`, reason);
             return { title: 'Assignment declined', body };
         }
+        case 'official_left':
+            return { title: 'An official has left', body: `${assignment.official_name} left. Open again: ${slot}` };
         case 'confirmation_requested':
-            return { title: 'Did you work this game?', body: `${slot} Accept it to be paid.` };
+            return { title: 'Did you work this game?', body: `${slot} Confirm it to be paid.` };
         case 'game_payable': {
             const pay = assignment.earned_cents > 0 && `You earned ${formatMoney(assignment.earned_cents, currency)}.`;
             return { title: 'Game completed', body: joinSentences(pay, slot) };
@@ -61,7 +63,7 @@ function describeAssignmentEvent(state: NotificationState, event: AssignmentEven
 }
 
 function getAssignmentTarget({ type }: AssignmentEvent, { id, org_id, game_id, is_current }: Assignment): PushTarget {
-    if (type === 'assignment_declined') return { screen: 'game', org_id, id: game_id };
+    if (type === 'assignment_declined' || type === 'official_left') return { screen: 'game', org_id, id: game_id };
     // The app has no screen for a row that has been replaced.
     return is_current ? { screen: 'assignment', org_id, id } : { screen: 'schedule', org_id };
 }

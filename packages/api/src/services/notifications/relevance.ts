@@ -34,6 +34,8 @@ export function isAssignmentEventCurrent(state: NotificationState, event: Assign
             return !isRecipientOnCrew(state, assignment.game_id);
         case 'assignment_declined':
             return assignment.status === 'declined' && assignment.game_status !== 'canceled' && isRecipientAssigner(state);
+        case 'official_left':
+            return getOpenSlots(state, assignment.game_id).length > 0 && isRecipientAssigner(state);
         case 'confirmation_requested':
             return assignment.status === 'pending' && assignment.worked;
         case 'game_payable':
