@@ -1,5 +1,8 @@
 import { toZonedTime } from './time.js';
 
+// League files often name a field by its number or letter alone.
+const FIELD_NUMBER_PATTERN = /^(\d{1,3}[a-z]?|[a-z]\d{0,2})$/i;
+
 /** "11:00 AM" */
 export function formatTime(instant: Date, timezone: string): string {
     return toZonedTime(instant, timezone).toFormat('h:mm a');
@@ -37,7 +40,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 
 /** "Riverside Park, Field 1" */
 export function formatVenue(game: { venue_name: string; playing_field_name: string | null }): string {
-    return [game.venue_name, game.playing_field_name].filter(Boolean).join(', ') || 'Venue to be announced';
+    const fieldName = game.playing_field_name?.replace(FIELD_NUMBER_PATTERN, 'Field $1');
+    return [game.venue_name, fieldName].filter(Boolean).join(', ') || 'Venue to be announced';
 }
 
 /** "Hawks vs Rovers", or an empty string for a game without teams. */

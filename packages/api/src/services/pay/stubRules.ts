@@ -79,7 +79,7 @@ export function findIssueError(draft: PayStubDetail, earnings: EarningsById): Ap
     const lineError = findLineError(draft.user_id, draft.lines, earnings);
     if (lineError) return lineError;
     if (draft.net_cents >= 0) return null;
-    return new ApiError('negative_net', 'Deductions are more than the pay. Lower them before you issue this stub.', {
+    return new ApiError('negative_net', 'Deductions are more than the pay. Lower them, or keep the draft for their next pay run.', {
         net_cents: draft.net_cents,
     });
 }

@@ -24,7 +24,7 @@ function validateEntry(entry: RosterEntry): RosterImportRow {
         return { row_number: entry.rowNumber, outcome: 'created', email: email.data, name: name.data };
 
     const row = { row_number: entry.rowNumber, email: getExcerpt(entry.email), name: getExcerpt(entry.name) || null };
-    if (!entry.email) return { ...row, outcome: 'invalid', reason: 'No e-mail address' };
+    if (!entry.email) return { ...row, outcome: 'invalid', reason: 'No valid e-mail address' };
     return {
         ...row,
         outcome: 'invalid',
