@@ -1,4 +1,5 @@
-import { createContext, type ReactElement, type ReactNode, use, useCallback, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { createContext, type ReactElement, type ReactNode, use, useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,8 +13,7 @@ const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 10_000;
 const MAX_SHORT_MESSAGE_LENGTH = 60;
 const MAX_LINE_COUNT = 5;
-// Clears a tab bar or a footer button.
-const BOTTOM_OFFSET = 72;
+const TAB_BAR_HEIGHT = 64;
 
 type ShowToast = (message: string, action?: Action) => void;
 
@@ -24,6 +24,7 @@ interface Toast {
 }
 
 const ToastContext = createContext<ShowToast | null>(null);
+const FooterHeightContext = createContext<((height: number) => void) | null>(null);
 
 /** The height that the keyboard or the system's bar covers at the bottom of the window. */
 function useCoveredHeight(): number {
@@ -61,6 +62,7 @@ function ToastView({ toast: { message, action }, bottom, onDismiss }: ToastViewP
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
     const coveredHeight = useCoveredHeight();
+    const [footerHeight, setFooterHeight] = useState(0);
     const [toast, setToast] = useState<Toast | null>(null);
     const showToast = useCallback<ShowToast>((message, action) => {
         setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, action }));
@@ -70,12 +72,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
     return (
         <ToastContext value={showToast}>
-            {children}
+            <FooterHeightContext value={setFooterHeight}>{children}</FooterHeightContext>
             {toast && (
                 <ToastView
                     key={toast.id}
                     toast={toast}
-                    bottom={coveredHeight + BOTTOM_OFFSET}
+                    bottom={coveredHeight + Math.max(footerHeight, TAB_BAR_HEIGHT) + spacing.xs}
                     onDismiss={() => setToast((current) => (current === toast ? null : current))}
                 />
             )}
@@ -87,6 +89,18 @@ export function useToast(): ShowToast {
     const showToast = use(ToastContext);
     if (!showToast) throw new Error('useToast must be called inside ToastProvider');
     return showToast;
+}
+
+/** Keeps toasts above a footer of `height` while its screen is focused. */
+export function useToastClearance(height: number, isAboveTabBar: boolean): void {
+    const setFooterHeight = use(FooterHeightContext);
+    const isFocused = useIsFocused();
+
+    useEffect(() => {
+        if (!isFocused) return;
+        setFooterHeight?.(height + (isAboveTabBar ? TAB_BAR_HEIGHT : 0));
+        return () => setFooterHeight?.(0);
+    }, [height, isAboveTabBar, isFocused, setFooterHeight]);
 }
 
 const styles = StyleSheet.create({

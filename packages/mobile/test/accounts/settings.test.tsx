@@ -144,11 +144,11 @@ describe('Leave', () => {
         expect((await league.official.send('GET', '/sync')).memberships).toHaveLength(1);
     });
 
-    it('offers the Officials tab to the last assigner', async () => {
+    it('offers the last assigner to invite another', async () => {
         await openSettings((await createLeague()).assigner);
         await leaveOrganization();
-        await pressControl('Open Officials');
-        expect(await screen.findByRole('heading', { name: 'Officials' })).toBeOnTheScreen();
+        await pressControl('Invite an assigner');
+        expect(await screen.findByRole('radio', { name: 'Assigner' })).toBeChecked();
     });
 });
 

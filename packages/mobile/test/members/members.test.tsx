@@ -160,7 +160,7 @@ describe('a member’s detail', () => {
         await openMember(league, ownMembership.id);
         await pressControl('Revoke access');
         await pressControl('Revoke');
-        expect(await screen.findByText('You are the only assigner')).toBeOnTheScreen();
+        expect(await screen.findByText('Another assigner is needed')).toBeOnTheScreen();
         expect(await getMembers(league, 'role=assigner')).toMatchObject([{ status: 'active' }]);
     });
 });

@@ -5,4 +5,6 @@ export default async function startServer() {
     process.env.TZ = process.env.TEST_TIME_ZONE ?? 'America/Los_Angeles';
     globalThis.devServer = await startDevServer({ withDemoData: false });
     process.env.TEST_API_URL = globalThis.devServer.url;
+    // Jest starts its workers with these arguments.
+    process.execArgv.push(`--require=${require.resolve('./workerExit.js')}`);
 }

@@ -81,7 +81,7 @@ async function selectAllOfficials(page: Page): Promise<void> {
 async function revokeLastAssigner(page: Page): Promise<void> {
     await tapControl(page, 'Revoke access');
     await tapControl(page, /^Revoke$/);
-    await page.getByText('You are the only assigner').waitFor();
+    await page.getByText('Another assigner is needed').waitFor();
 }
 
 async function sendInvalidInvite(page: Page): Promise<void> {

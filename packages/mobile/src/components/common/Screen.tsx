@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { type ReactElement, type ReactNode, use } from 'react';
+import { type ReactElement, type ReactNode, use, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { useToastClearance } from '../../hooks/useToast';
 import { layout } from '../../styles/layout';
 import { spacing, useAppTheme } from '../../styles/theme';
 import { OfflineNotice } from './OfflineNotice';
@@ -20,9 +21,16 @@ function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
     const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
     const isAboveKeyboard = useKeyboardHeight() > 0;
     const paddingBottom = spacing.md + (isAboveKeyboard || isAboveTabBar ? 0 : insets.bottom);
+    const [contentHeight, setContentHeight] = useState(0);
+    useToastClearance(contentHeight + 2 * spacing.md, isAboveTabBar);
     return (
         <View style={[styles.footer, { paddingBottom, backgroundColor: colors.surface, borderColor: colors.divider }]}>
-            <View style={[layout.column, styles.footerContent]}>{children}</View>
+            <View
+                onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+                style={[layout.column, styles.footerContent]}
+            >
+                {children}
+            </View>
         </View>
     );
 }

@@ -1,8 +1,6 @@
-import { router } from 'expo-router';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useSave } from '../../hooks/useSave';
 import { useToast } from '../../hooks/useToast';
-import type { ApiFailure } from '../../services/apiFailure';
 import {
     type MembershipDetail,
     useInviteMemberMutation,
@@ -11,6 +9,7 @@ import {
 } from '../../state/api/endpoints.generated';
 import { useAppSelector } from '../../state/hooks';
 import { selectUserId } from '../../state/session/sessionSlice';
+import { useLastAssignerRefusal } from '../settings/useLastAssignerRefusal';
 import { describeRevocation, getMemberName } from './memberText';
 
 interface InviteActions {
@@ -49,6 +48,7 @@ export function useRevocation(member: MembershipDetail): Revocation {
     const confirm = useConfirm();
     const showToast = useToast();
     const { save, isSaving } = useSave();
+    const showLastAssignerRefusal = useLastAssignerRefusal();
     const [revoke] = useRevokeMembershipMutation();
     const isSelf = useAppSelector(selectUserId) === member.user_id;
     const isInvite = member.status === 'invited';
@@ -65,17 +65,6 @@ export function useRevocation(member: MembershipDetail): Revocation {
             confirmLabel: 'Revoke',
             isDestructive: true,
         });
-    }
-
-    async function offerAssignerInvite(message: string): Promise<void> {
-        const isAccepted = await confirm({ title: 'You are the only assigner', message, confirmLabel: 'Invite an assigner' });
-        if (isAccepted) router.push('/invite-member?role=assigner');
-    }
-
-    function showLastAssignerRefusal({ code, message }: ApiFailure): boolean {
-        if (code !== 'last_assigner') return false;
-        void offerAssignerInvite(message);
-        return true;
     }
 
     async function confirmRevocation(): Promise<void> {

@@ -48,15 +48,16 @@ export function QualificationsScreen(): ReactElement {
     const closeForm = useCloseForm(selectedIds.length > 0);
     const selectionText = formatCount(selectedIds.length, 'official');
 
+    // Retry must send the selection and values that the screen shows when it is pressed.
+    const requestRef = useLatestRef({ org_id: organization.id, membership_ids: selectedIds, ...changes });
+
     function saveChanges(): Promise<void> {
-        const updateMembershipsRequest = { org_id: organization.id, membership_ids: selectedIds, ...changes };
         return save({
-            request: () => updateMemberships({ updateMembershipsRequest }).unwrap(),
-            onSuccess: () => closeForm(`Qualifications saved for ${selectionText}.`),
-            onRetry: () => saveChangesRef.current(),
+            request: () => updateMemberships({ updateMembershipsRequest: requestRef.current }).unwrap(),
+            onSuccess: () =>
+                closeForm(`Qualifications saved for ${formatCount(requestRef.current.membership_ids.length, 'official')}.`),
         });
     }
-    const saveChangesRef = useLatestRef(saveChanges);
 
     if (isSelecting) {
         return (

@@ -21,19 +21,20 @@ interface SheetDraft<Value> extends ReturnType<typeof useSheetGuard> {
 /** The value that a sheet edits until its Done button is pressed. */
 export function useSheetDraft<Value>({ initialValue, storeValue, onDone, onClose }: DraftSheetProps<Value>): SheetDraft<Value> {
     const [value, setValue] = useState(initialValue);
+    // Retry must send the value that the sheet shows when it is pressed.
+    const valueRef = useLatestRef(value);
     const { save, isSaving } = useSave();
     const guard = useSheetGuard(JSON.stringify(value) !== JSON.stringify(initialValue), onClose);
 
     function finishEditing(): void {
         onClose();
-        onDone(value);
+        onDone(valueRef.current);
     }
 
     function submitValue(): void {
         if (!storeValue) return finishEditing();
-        void save({ request: () => storeValue(value), onSuccess: finishEditing, onRetry: () => submitValueRef.current() });
+        void save({ request: () => storeValue(valueRef.current), onSuccess: finishEditing });
     }
-    const submitValueRef = useLatestRef(submitValue);
 
     return { ...guard, value, setValue, submitValue, isSaving };
 }

@@ -1,6 +1,5 @@
 import { router, useNavigation } from 'expo-router';
-import { useCallback, useState } from 'react';
-import { useLatestRef } from '../../hooks/useLatestRef';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useSave } from '../../hooks/useSave';
 import { useToast } from '../../hooks/useToast';
 import {
@@ -65,6 +64,7 @@ export function useReview(): Review {
     const entries = useAppSelector(selectAnswerableEntries);
     const [selection, setSelection] = useState(() => createSelection(entries));
     const [outcome, setOutcome] = useState<{ message: string; refusals: Refusal[] } | null>(null);
+    const latestAcceptRef = useRef<(() => void) | null>(null);
     const checkedEntries = entries.filter(({ assignment }) => selection.has(assignment.id));
 
     const setChecked = useCallback((entry: ScheduleEntry, isChecked: boolean) => {
@@ -99,12 +99,14 @@ export function useReview(): Review {
         void save({
             request: () => acceptAssignments({ acceptAssignmentsRequest: { assignments } }).unwrap(),
             onSuccess: showResult,
-            onRetry: () => acceptCheckedRef.current(),
+            onRetry: () => latestAcceptRef.current?.(),
         });
     }
 
     // Retry must send the games that are checked when it is pressed.
-    const acceptCheckedRef = useLatestRef(acceptChecked);
+    useEffect(() => {
+        latestAcceptRef.current = acceptChecked;
+    });
 
     return {
         items: createItems(entries, selection, outcome?.refusals ?? []),

@@ -3,24 +3,24 @@ import type { ApiFailure } from '../../services/apiFailure';
 import { useAppDispatch } from '../../state/hooks';
 import { openInView } from '../../state/navigation/navigationSlice';
 
-/** An `onRefusal` handler that explains `last_assigner` and offers that organization's Officials tab. */
+/** An `onRefusal` handler that explains `last_assigner` and offers to invite an assigner to that organization. */
 export function useLastAssignerRefusal(): (failure: ApiFailure) => boolean {
     const dispatch = useAppDispatch();
     const confirm = useConfirm();
 
-    async function offerOfficialsTab({ message, details }: ApiFailure): Promise<void> {
+    async function offerAssignerInvite({ message, details }: ApiFailure): Promise<void> {
         const isConfirmed = await confirm({
             title: 'Another assigner is needed',
             message,
-            confirmLabel: 'Open Officials',
+            confirmLabel: 'Invite an assigner',
             cancelLabel: 'Not now',
         });
-        if (isConfirmed) dispatch(openInView({ role: 'assigner', orgId: details?.org_id }, '/officials'));
+        if (isConfirmed) dispatch(openInView({ role: 'assigner', orgId: details?.org_id }, '/invite-member?role=assigner'));
     }
 
     return (failure) => {
         if (failure.code !== 'last_assigner') return false;
-        void offerOfficialsTab(failure);
+        void offerAssignerInvite(failure);
         return true;
     };
 }
