@@ -40,6 +40,12 @@ describe('GET /memberships', () => {
         expect(await listNames(league)).toEqual(['Alex Rivera', 'bea@example.com', 'Dana Ortiz', 'Marcus Bell']);
     });
 
+    it('sorts former members last', async () => {
+        const league = await createLeague(server);
+        await league.assigner.api.post(`/memberships/${league.official.membershipId}/revoke`).expect(200);
+        expect(await listNames(league)).toEqual(['Alex Rivera', 'Marcus Bell', 'Dana Ortiz']);
+    });
+
     it('returns each member once across pages when names are equal', async () => {
         const league = await createLeague(server);
         await createOfficial(server, league.orgId, { display_name: 'Dana Ortiz' });

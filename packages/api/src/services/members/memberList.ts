@@ -7,8 +7,9 @@ import { createPage, parseCursor } from '../../utils/pagination.js';
 import { memberDisplayName, selectMemberships } from './membershipQueries.js';
 
 const sortName = sql<string>`lower(coalesce(${memberDisplayName}, memberships.invited_email, ''))`;
+const isFormerMember = sql<boolean>`memberships.status = 'revoked'`;
 const searchText = sql<string>`lower(concat_ws(' ', ${memberDisplayName}, memberships.invited_email))`;
-const sortKeySchema = z.tuple([createTextSchema(1000), idSchema]);
+const sortKeySchema = z.tuple([z.boolean(), createTextSchema(1000), idSchema]);
 
 function getMembershipTotals(db: Database, orgId: string): Promise<MembershipTotals> {
     return db
@@ -28,16 +29,24 @@ export async function listMemberships(db: Database, filters: MembershipQuery): P
     const { org_id: orgId, search, role, status, limit } = filters;
     const lastSortKey = parseCursor(filters.cursor, sortKeySchema);
 
-    let query = selectMemberships(db).select(sortName.as('sort_name')).where('memberships.org_id', '=', orgId);
+    let query = selectMemberships(db)
+        .select([isFormerMember.as('is_former_member'), sortName.as('sort_name')])
+        .where('memberships.org_id', '=', orgId);
     if (role) query = query.where('memberships.role', '=', role);
     if (status) query = query.where('memberships.status', '=', status);
     if (search) query = query.where(sql<boolean>`strpos(${searchText}, lower(${search})) > 0`);
-    if (lastSortKey) query = query.where(sql<boolean>`(${sortName}, memberships.id) > (${sql.join(lastSortKey)})`);
+    if (lastSortKey) {
+        query = query.where(sql<boolean>`(${isFormerMember}, ${sortName}, memberships.id) > (${sql.join(lastSortKey)})`);
+    }
 
     const rows = await query
+        .orderBy('is_former_member')
         .orderBy('sort_name')
         .orderBy('memberships.id')
         .limit(limit + 1)
         .execute();
-    return { ...createPage(rows, limit, (row) => [row.sort_name, row.id]), totals: await getMembershipTotals(db, orgId) };
+    return {
+        ...createPage(rows, limit, (row) => [row.is_former_member, row.sort_name, row.id]),
+        totals: await getMembershipTotals(db, orgId),
+    };
 }
