@@ -14,14 +14,11 @@ const ESM_PACKAGES = [
     '@formatjs',
 ];
 
-// Loading the app takes several seconds per file, so Android runs only the tests that reach platform-specific code.
-const ANDROID_TEST_PATTERNS = ['{acceptance,schedule,services,shell,utils}/*', 'accounts/settings'];
-
-function createProject(platform, testPatterns) {
+function createProject(platform) {
     return {
         displayName: platform,
         preset: `jest-expo/${platform}`,
-        testMatch: testPatterns.map((pattern) => `<rootDir>/test/${pattern}.test.ts?(x)`),
+        testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
         resolver: 'react-native-worklets/jest/resolver.js',
         moduleNameMapper: {
             // The Node build of axios sends real requests to the test server.
@@ -36,7 +33,7 @@ function createProject(platform, testPatterns) {
 }
 
 module.exports = {
-    projects: [createProject('ios', ['**/*']), createProject('android', ANDROID_TEST_PATTERNS)],
+    projects: [createProject('ios'), createProject('android')],
     // The default leaves one core idle, which halves the speed on two cores.
     maxWorkers: Math.min(availableParallelism(), 4),
     globalSetup: '<rootDir>/test/support/globalSetup.ts',
