@@ -87,6 +87,8 @@ CREATE TABLE assignments (
 
 CREATE INDEX assignments_game ON assignments (game_id);
 CREATE INDEX assignments_open ON assignments (game_id) WHERE status IN ('unfilled', 'declined');
+-- Without it, deleting a role scans assignments to check the foreign key.
+CREATE INDEX assignments_role ON assignments (org_id, officiating_role_id);
 CREATE INDEX assignments_user_by_start ON assignments (user_id, starts_at) WHERE user_id IS NOT NULL;
 CREATE INDEX assignments_current_by_start ON assignments (org_id, starts_at) WHERE is_current;
 CREATE INDEX assignments_unpaid ON assignments (org_id, user_id)

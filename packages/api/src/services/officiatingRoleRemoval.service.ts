@@ -6,11 +6,10 @@ import { type OrganizationWrite, writeAsMember } from './write/organizationWrite
 /** Deleting an official's only qualified role would leave an empty list, which means every role, so that counts as a use. */
 async function isRoleInUse({ db, organization }: OrganizationWrite, roleId: string): Promise<boolean> {
     const assignments = db
-        .selectFrom('games')
-        .innerJoin('assignments', 'assignments.game_id', 'games.id')
-        .select('assignments.id')
-        .where('games.org_id', '=', organization.id)
-        .where('assignments.officiating_role_id', '=', roleId);
+        .selectFrom('assignments')
+        .select('id')
+        .where('org_id', '=', organization.id)
+        .where('officiating_role_id', '=', roleId);
     const soleQualifications = db
         .selectFrom('memberships')
         .select('id')
