@@ -24,6 +24,7 @@ const slotShape = {
     assignment_id: idSchema,
     game_id: idSchema,
     game_version: z.int(),
+    slot_index: z.int(),
     officiating_role_id: idSchema,
     role_name: z.string(),
 };

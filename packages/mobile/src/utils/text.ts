@@ -16,6 +16,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
     return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** Replaces the spaces of `text` with no-break spaces. */
+export function preventLineBreaks(text: string): string {
+    return text.replaceAll(' ', '\u00a0');
+}
+
 /** Joins the parts that have text: "Referee · $45.00". */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
     return parts.filter(Boolean).join(' · ');

@@ -64,6 +64,16 @@ describe('the proposal', () => {
         expect(await screen.findByText('Nobody is free: 1 on another game')).toBeOnTheScreen();
     });
 
+    it('lists an open slot in crew order', async () => {
+        await setQualifiedRole(league.official.membershipId, league.scorekeeper.id);
+        await createOpenGame();
+
+        await openAutoAssign();
+
+        const roleTexts = await screen.findAllByText(/^(Referee|Scorekeeper)$/);
+        expect(roleTexts.map((text) => text.props.children)).toEqual(['Referee', 'Scorekeeper']);
+    });
+
     it('shows the load of each official', async () => {
         await createOpenGame([league.referee]);
         await createGame(league, { starts_at: `${DATE}T20:00:00Z` });

@@ -65,6 +65,12 @@ it('flags a second name at one address', async () => {
     expect(await screen.findByText('Ana Peña has this address too. Each official needs their own.')).toBeOnTheScreen();
 });
 
+it('names a pasted address with a problem without a row number', async () => {
+    await previewText('ana@example.com, ben@example');
+
+    expect(await screen.findByText('ben@example')).toBeOnTheScreen();
+});
+
 it('keeps the pasted text when the assigner goes back to edit it', async () => {
     await previewText('ana@example');
 

@@ -1,4 +1,3 @@
-import { request } from 'node:http';
 import { screen } from '@testing-library/react-native';
 import { addSlot, createRefereeSlot, getFutureStart, listGames, renderEditor, saveGame } from '../support/games';
 import { createAcceptedGame, createGame, createLeague, type TestLeague } from '../support/league';
@@ -48,6 +47,18 @@ describe('new game', () => {
         await saveGame();
 
         expect(await listGames(league)).toMatchObject([{ duration_min: 50, slot_statuses: ['unfilled', 'unfilled'] }]);
+    });
+
+    it('adds a slot that is left unfilled', async () => {
+        await renderNewGame();
+        await typeText('League or event', 'U16 Boys');
+
+        await pressControl('Add slot');
+        await pressControl('Referee');
+        await pressControl('Leave unfilled');
+        await saveGame();
+
+        expect(await listGames(league)).toMatchObject([{ slot_statuses: ['unfilled'] }]);
     });
 
     it('fills the address of a suggested venue', async () => {

@@ -46,7 +46,7 @@ describe('with two officials who are owed pay', () => {
     it('issues every stub in one pay run', async () => {
         await openScreen('/payroll');
 
-        await pressControl('Review all 2');
+        await pressControl('Start pay run');
         await pressControl('Issue 2 stubs');
         await pressControl('Issue');
 
@@ -58,7 +58,7 @@ describe('with two officials who are owed pay', () => {
         await createDraft(league, [createLine('deduction', 'Uniform', 9000)]);
         await openScreen('/payroll');
 
-        await pressControl('Review all 2');
+        await pressControl('Start pay run');
         await pressControl('Issue 1 stub');
         await pressControl('Issue');
 

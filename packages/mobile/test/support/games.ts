@@ -29,7 +29,6 @@ export async function renderEditor(league: TestLeague, game: { id: string }) {
 export async function addSlot(roleName: string, officialName: string) {
     await pressControl('Add slot');
     await pressControl(roleName);
-    await pressControl('Unfilled');
     await pressControl(officialName);
 }
 

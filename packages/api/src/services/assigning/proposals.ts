@@ -66,7 +66,7 @@ async function loadOpenSlots(db: Database, organization: Organization, range: Ti
     return rows.map(({ assignment_id, officiating_role_id, slot_index, role_name, version, ...game }) => ({
         slot: createSlot(game, { officiating_role_id, slot_index }, getDeclinedUserIds(game.id), getDay),
         game,
-        row: { assignment_id, officiating_role_id, role_name, game_id: game.id, game_version: version },
+        row: { assignment_id, officiating_role_id, slot_index, role_name, game_id: game.id, game_version: version },
     }));
 }
 

@@ -31,10 +31,11 @@ function createDraftSlot(source: DraftSlot['source'], game: GameLabel, edits: Pr
     return { source, game, official: 'user_id' in source ? source : null, isEdited: false };
 }
 
-/** The proposal's games in time order, with `edits` applied. */
+/** The proposal's games in time order and their slots in crew order, with `edits` applied. */
 export function createDraftGames(proposal: AssignmentProposal, edits: ProposalEdits): DraftGame[] {
     const gamesById = new Map<string, DraftGame>(proposal.games.map((game) => [game.id, { game, slots: [] }]));
-    for (const source of [...proposal.proposals, ...proposal.unfilled]) {
+    const sources = [...proposal.proposals, ...proposal.unfilled].sort((first, second) => first.slot_index - second.slot_index);
+    for (const source of sources) {
         const draftGame = gamesById.get(source.game_id);
         draftGame?.slots.push(createDraftSlot(source, draftGame.game, edits));
     }

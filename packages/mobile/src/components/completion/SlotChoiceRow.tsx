@@ -47,7 +47,7 @@ export function SlotChoiceRow({ slot, choice, currency, onChange, onSwap }: Slot
         <CheckRow
             value
             title={choice.display_name}
-            subtitle={joinDetails(slot.role_name, isHeldStatus(slot.status) ? `substitute for ${name}` : 'substitute')}
+            subtitle={joinDetails(slot.role_name, isHeldStatus(slot.status) ? `substitute for ${name}` : 'paid once confirmed')}
             onChange={() => onChange(undefined)}
         />
     ) : (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Dashboard } from '../../state/api/endpoints.generated';
-import { formatCount } from '../../utils/text';
+import { formatCount, preventLineBreaks } from '../../utils/text';
 import { ChipScroller, ChoiceChip, Notice } from '../common';
 import { useOpenAutoAssign } from './useOpenAutoAssign';
 import { useRemindPending } from './useRemindPending';
@@ -19,7 +19,7 @@ export function DashboardActions({ dashboard }: { dashboard: Dashboard }): React
                 <Notice
                     tone="warning"
                     icon="flag-checkered"
-                    message={`Needs completion: ${formatCount(needs_completion_count, 'game')}`}
+                    message={`Needs completion: ${preventLineBreaks(formatCount(needs_completion_count, 'game'))}`}
                     action={{ label: 'Review', onPress: () => router.push('/completion') }}
                 />
             )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useOrganization } from '../../hooks/useOrganization';
 import type { Dashboard } from '../../state/api/endpoints.generated';
-import { formatCount, joinDetails } from '../../utils/text';
+import { formatCount, joinDetails, preventLineBreaks } from '../../utils/text';
 import { AppText, getStatusLabel, HeaderCounts } from '../common';
 import { SlotBar } from '../games/SlotBar';
 import { COUNTED_STATUSES, MARK_COLORS_BY_STATUS } from '../games/slotStatus';
@@ -19,7 +19,11 @@ export function DashboardHeader({ dashboard }: { dashboard: Dashboard | undefine
     return (
         <TabHeader title="Dashboard">
             <AppText variant="secondary" color="onHeaderSecondary" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-                {joinDetails(organization.name, 'next 14 days', dashboard && formatCount(dashboard.game_count, 'game'))}
+                {joinDetails(
+                    organization.name,
+                    'next 14 days',
+                    dashboard && preventLineBreaks(formatCount(dashboard.game_count, 'game'))
+                )}
             </AppText>
             <HeaderCounts counts={[{ label: 'Filled', value: counts?.filled }, ...statusCounts]} />
             <SlotBar segments={segments.filter(({ slotCount }) => slotCount > 0)} />

@@ -7,7 +7,7 @@ type Setup = Dashboard['setup'];
 
 const STEPS: { key: keyof Setup; title: string; subtitle: string; href: Href }[] = [
     { key: 'has_rates', title: 'Set rates', subtitle: 'List your roles and what each pays.', href: '/rates' },
-    { key: 'has_officials', title: 'Invite officials', subtitle: 'They get an e-mail and join for free.', href: '/officials' },
+    { key: 'has_officials', title: 'Invite officials', subtitle: 'They get an e-mail and join for free.', href: '/invite-member' },
     { key: 'has_games', title: 'Add games', subtitle: 'Enter a game and pick its crew.', href: '/game/new' },
 ];
 

@@ -6,6 +6,7 @@ import {
     type LeagueTemplate,
     type OfficialCandidate,
     type Overlap,
+    type SyncRole,
     useListLeagueTemplatesQuery,
 } from '../../state/api/endpoints.generated';
 import { useAppSelector } from '../../state/hooks';
@@ -54,6 +55,12 @@ const CrewList = memo(function CrewList(props: CrewEditorProps & { template: Lea
         setSlots(slots.map((other) => (other.key === slot.key ? { ...newSlot, ask_again } : other)));
     }
 
+    function addSlot(role: SyncRole): void {
+        const slot = createUnfilledSlot(role);
+        setSlots([...slots, slot]);
+        setPickedSlot(slot);
+    }
+
     function removeSlot(slot: FormSlot): void {
         setPickedSlot(null);
         setSlots(slots.filter(({ key }) => key !== slot.key));
@@ -95,13 +102,7 @@ const CrewList = memo(function CrewList(props: CrewEditorProps & { template: Lea
                     />
                 )}
             </RowCard>
-            {isAddingSlot && (
-                <AddSlotSheet
-                    formatRate={formatRate}
-                    onAdd={(role) => setSlots([...slots, createUnfilledSlot(role)])}
-                    onClose={() => setIsAddingSlot(false)}
-                />
-            )}
+            {isAddingSlot && <AddSlotSheet formatRate={formatRate} onAdd={addSlot} onClose={() => setIsAddingSlot(false)} />}
             {pickedSlot && (
                 <OfficialPickerSheet
                     allowsOverlap

@@ -5,7 +5,7 @@ import type { TableOptions } from './useImportSession';
 
 const MAX_HEADER_ROW_NUMBER = 99;
 
-export interface TableReading {
+interface TableReading {
     header_row_number: number;
     headers: ImportHeader[];
     columns: Record<string, number | null>;

@@ -7,7 +7,7 @@ import { formatStubGames } from '../stubs/stubText';
 import type { AmountItem } from './AmountRow';
 
 const UNPAID_SECTIONS: { kind: UnpaidGame['kind']; section: string }[] = [
-    { kind: 'unconfirmed', section: 'Accept these to get paid' },
+    { kind: 'unconfirmed', section: 'Confirm these to get paid' },
     { kind: 'expected', section: 'Waiting for a stub' },
     { kind: 'cancellation_fee', section: 'Cancellation fees' },
 ];

@@ -6,9 +6,6 @@ import { ChipScroller, ChoiceChip } from '../common';
 export function PayrollLinks({ draftCount }: { draftCount: number }): ReactElement {
     return (
         <ChipScroller>
-            <ChoiceChip icon="receipt-text-outline" label="Issued stubs" onPress={() => router.push('/issued-stubs')} />
-            <ChoiceChip icon="cash-multiple" label="Rates" onPress={() => router.push('/rates')} />
-            <ChoiceChip icon="tray-arrow-up" label="Export" onPress={() => router.push('/payroll-export')} />
             {draftCount > 0 && (
                 <ChoiceChip
                     icon="pencil-outline"
@@ -16,6 +13,10 @@ export function PayrollLinks({ draftCount }: { draftCount: number }): ReactEleme
                     onPress={() => router.push('/issued-stubs?status=draft')}
                 />
             )}
+
+            <ChoiceChip icon="receipt-text-outline" label="Issued stubs" onPress={() => router.push('/issued-stubs')} />
+            <ChoiceChip icon="cash-multiple" label="Rates" onPress={() => router.push('/rates')} />
+            <ChoiceChip icon="tray-arrow-up" label="Export" onPress={() => router.push('/payroll-export')} />
         </ChipScroller>
     );
 }

@@ -8,7 +8,7 @@ import { usePageItems } from '../../state/api/paging';
 import { usePayrollRowPagesInfiniteQuery } from '../../state/pay/payEndpoints';
 import { layout } from '../../styles/layout';
 import { formatMoney } from '../../utils/money';
-import { formatCount, formatNumber } from '../../utils/text';
+import { formatCount } from '../../utils/text';
 import { Button, ButtonRow, EmptyState, NoMatches, Screen, SearchField } from '../common';
 import { AmountList } from '../pay/AmountList';
 import { HeaderAmount } from '../pay/HeaderAmount';
@@ -40,13 +40,7 @@ function PayrollActions({ officialCount, periodEnd }: { officialCount: number; p
                 label="Generate stub"
                 onPress={() => router.push({ pathname: '/stub-editor', params: { periodEnd } })}
             />
-            {officialCount > 0 && (
-                <Button
-                    label={officialCount === 1 ? 'Review and issue' : `Review all ${formatNumber(officialCount)}`}
-                    loading={isSaving}
-                    onPress={startPayRun}
-                />
-            )}
+            {officialCount > 0 && <Button label="Start pay run" loading={isSaving} onPress={startPayRun} />}
         </ButtonRow>
     );
 }

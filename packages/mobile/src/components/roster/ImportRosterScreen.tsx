@@ -28,7 +28,7 @@ function RosterImportSummary({ result }: { result: RosterImportResult }): ReactE
             header={<StackHeader title={ROSTER_IMPORT_TITLE} isForm />}
             footer={<Button label="See your officials" onPress={() => router.dismissTo('/officials')} />}
         >
-            <PreviewList header={summary} sections={[createProblemSection(result.rows, formatRosterRow)]} />
+            <PreviewList header={summary} sections={[createProblemSection(result.rows, (row) => formatRosterRow(row, result))]} />
         </Screen>
     );
 }

@@ -59,15 +59,17 @@ export function RosterPreview(props: RosterPreviewProps): ReactElement {
     const reading: RosterImportReading | null = preview.reading;
     const inviteeRows = rows.filter((row) => row.outcome === 'created' || row.is_excluded);
 
+    const formatRow = (row: RosterImportRow): string => formatRosterRow(row, preview);
+
     const sections = [
-        createProblemSection(rows, formatRosterRow),
+        createProblemSection(rows, formatRow),
         createSection('How your file was read', reading ? [reading] : [], (tableReading) => (
             <ListRow title="Columns" subtitle={formatColumnSummary(tableReading)} onPress={() => setIsMappingColumns(true)} />
         )),
         createSection('To invite', inviteeRows, (row) => (
             <InviteeRow row={row} isIncluded={!session.excludedRowNumbers.has(row.row_number)} onChange={session.setRowIncluded} />
         )),
-        createSkippedSection(rows, formatRosterRow),
+        createSkippedSection(rows, formatRow),
     ];
     const header = (
         <ImportHeader title={ROSTER_IMPORT_TITLE} subtitle={sourceName} restartAction={restartAction}>

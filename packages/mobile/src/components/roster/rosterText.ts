@@ -11,8 +11,10 @@ export const ROSTER_FIELD_LABELS: Record<keyof RosterImportColumns, string> = {
     last_name: 'Last name',
 };
 
-export function formatRosterRow(row: RosterImportRow): string {
-    return joinDetails(formatRowNumber(row), row.name ?? row.email);
+/** Pasted text has no `reading`, and its row numbers count addresses, not lines, so they are omitted. */
+export function formatRosterRow(row: RosterImportRow, { reading }: RosterImportResult): string {
+    const person = row.name ?? row.email;
+    return reading || !person ? joinDetails(formatRowNumber(row), person) : person;
 }
 
 export function formatLimitWarning({ remaining_invite_count, excess_invite_count }: RosterImportResult): string {

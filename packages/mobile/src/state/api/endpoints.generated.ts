@@ -2117,6 +2117,7 @@ export type ProposedSlot = {
     assignment_id: string;
     game_id: string;
     game_version: number;
+    slot_index: number;
     officiating_role_id: string;
     role_name: string;
     user_id: string;
@@ -2131,6 +2132,7 @@ export type UnfilledSlot = {
     assignment_id: string;
     game_id: string;
     game_version: number;
+    slot_index: number;
     officiating_role_id: string;
     role_name: string;
     reason: UnfilledReason;
