@@ -30,7 +30,7 @@ interface StubActions {
 
 const NEGATIVE_NET: Refusal = {
     code: 'negative_net',
-    message: 'Deductions are more than the pay. Lower them, or save a draft: it joins their next pay run.',
+    message: 'Deductions are more than the pay. Lower them, or keep the draft for their next pay run.',
 };
 const DRAFT_DELETED: Refusal = { code: 'not_found', message: 'This draft was deleted elsewhere. Save again to keep it.' };
 
