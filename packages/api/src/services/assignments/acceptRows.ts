@@ -1,4 +1,5 @@
 import { anyOf } from '../../db/operators.js';
+import { asPrepared } from '../../db/preparedStatements.js';
 import type { OrganizationWrite } from '../write/organizationWrite.js';
 import { slotRateCents } from './slotRate.js';
 
@@ -18,6 +19,7 @@ export async function acceptRows(write: OrganizationWrite, rows: { id: string; u
         .where('assignments.org_id', '=', write.organization.id)
         .where('assignments.status', '=', 'pending')
         .returning(['assignments.id', 'assignments.game_id', 'assignments.user_id', 'assignments.worked'])
+        .modifyEnd(asPrepared)
         .execute();
 
     for (const { id, game_id, user_id, worked } of acceptedRows) {

@@ -1,6 +1,7 @@
 import type { Database } from '../../config/database.js';
 import type { AppContext } from '../../context.js';
 import { anyOf } from '../../db/operators.js';
+import { asPrepared } from '../../db/preparedStatements.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import type { Assignment } from '../../schemas/assignment.schema.js';
 import { type OrganizationWrite, writeAsMember } from '../write/organizationWrite.js';
@@ -14,6 +15,7 @@ export async function findOrgIds(db: Database, userId: string, assignmentIds: st
         .distinct()
         .where('id', '=', anyOf(assignmentIds))
         .where('user_id', '=', userId)
+        .modifyEnd(asPrepared)
         .execute();
     return rows.map((row) => row.org_id);
 }
@@ -40,8 +42,9 @@ export async function answerAssignment(
 ): Promise<Assignment> {
     const [orgId] = await findOrgIds(context.db, userId, [assignmentId]);
     if (!orgId) throw createNotFoundError();
-    return writeAsMember(context, { userId, organization: { id: orgId }, role: 'official' }, async (write) => {
+    await writeAsMember(context, { userId, organization: { id: orgId }, role: 'official' }, async (write) => {
         await answer(write, await loadAssignment(write.db, assignmentId));
-        return loadAssignment(write.db, assignmentId);
     });
+    // Read after the commit, so that the next official does not wait for it.
+    return loadAssignment(context.db, assignmentId);
 }

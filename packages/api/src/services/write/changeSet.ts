@@ -1,5 +1,6 @@
 import type { Database } from '../../config/database.js';
 import { anyOf } from '../../db/operators.js';
+import { asPrepared } from '../../db/preparedStatements.js';
 import { enqueueJobs } from '../../jobs/queue.js';
 import { publishChange } from '../../websocket/channel.js';
 import type { NotificationEvent } from '../notifications/events.js';
@@ -63,6 +64,7 @@ export class ChangeSet {
             .where('status', '=', 'active')
             .$if(!this.includesAllMembers, (query) => query.where('role', '=', 'assigner'))
             .union(crews)
+            .modifyEnd(asPrepared)
             .execute();
         return [...new Set([...this.userIds, ...rows.flatMap((row) => row.user_id ?? [])])];
     }
