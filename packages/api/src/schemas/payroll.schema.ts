@@ -73,7 +73,7 @@ export const draftPayRunSchema = z
 const problemSchema = z.object({ code: errorSchema.shape.code, message: z.string() }).meta({ id: 'StubProblem' });
 
 const payRunDraftSchema = z
-    .object({ ...payStubSchema.shape, problem: z.union([problemSchema, z.null()]) })
+    .object({ ...payStubSchema.shape, fees_cents: z.int(), problem: z.union([problemSchema, z.null()]) })
     .meta({ id: 'PayRunDraft' });
 
 export const payRunSchema = z

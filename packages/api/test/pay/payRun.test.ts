@@ -112,6 +112,12 @@ describe('POST /payroll/run', () => {
 });
 
 describe('GET /payroll/run', () => {
+    it('gives the sum of a draft’s fee lines', async () => {
+        const league = await createLeague(server);
+        await createDraft(league, [TRAVEL_LINE, DUES_LINE]);
+        expect((await draftPayRun(league)).drafts).toMatchObject([{ fees_cents: TRAVEL_LINE.amount_cents }]);
+    });
+
     it('names the problem of a draft that cannot be issued', async () => {
         const league = await createLeague(server);
         await createDraft(league, [DUES_LINE]);

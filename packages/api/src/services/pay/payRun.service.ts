@@ -66,7 +66,11 @@ async function reviewDrafts(db: Database, organization: Organization, periodEnd:
     const lines = details.flatMap((draft) => draft.lines);
     const earnings = await findLineEarnings(db, organization, lines);
 
-    const drafts = details.map((draft) => ({ ...draft, problem: findIssueError(draft, earnings) }));
+    const drafts = details.map((draft) => ({
+        ...draft,
+        fees_cents: sumBy(draft.lines, (line) => (line.kind === 'fee' ? line.amount_cents : 0)),
+        problem: findIssueError(draft, earnings),
+    }));
     const readyDrafts = drafts.filter((draft) => draft.problem === null);
     return {
         currency: organization.currency,

@@ -16,6 +16,8 @@ const VARIANTS = {
 
 interface ButtonProps {
     label: string;
+    /** For a label that several buttons of a list share. */
+    accessibilityLabel?: string;
     onPress: () => void;
     variant?: keyof typeof VARIANTS;
     icon?: IconName;
@@ -23,7 +25,15 @@ interface ButtonProps {
     loading?: boolean;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, disabled, loading }: ButtonProps): ReactElement {
+export function Button({
+    label,
+    accessibilityLabel = label,
+    onPress,
+    variant = 'primary',
+    icon,
+    disabled,
+    loading,
+}: ButtonProps): ReactElement {
     const { colors } = useAppTheme();
     const { mode, text, fill } = VARIANTS[variant];
     return (
@@ -35,7 +45,7 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled, lo
             disabled={disabled}
             loading={loading}
             onPress={() => !loading && onPress()}
-            accessibilityLabel={label}
+            accessibilityLabel={accessibilityLabel}
             maxFontSizeMultiplier={1.4}
             style={styles.button}
             contentStyle={mode === 'outlined' ? styles.outlinedContent : styles.content}

@@ -39,7 +39,13 @@ export function UnconfirmedSheet({ onClose }: { onClose: () => void }): ReactEle
                 title={item.official_name}
                 subtitle={joinDetails(date, item.league_event, item.role_name, formatMoney(item.rate_cents, currency))}
                 trailing={
-                    <Button variant="tonal" label="Confirm" disabled={isSaving} onPress={() => confirmForOfficials([item])} />
+                    <Button
+                        variant="tonal"
+                        label="Confirm"
+                        accessibilityLabel={`Confirm for ${item.official_name}, ${date}`}
+                        disabled={isSaving}
+                        onPress={() => confirmForOfficials([item])}
+                    />
                 }
             />
         );

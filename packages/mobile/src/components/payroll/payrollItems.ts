@@ -38,8 +38,9 @@ export function createStubItem(stub: PayStub, section: string): AmountItem {
 }
 
 function createReadyItem(draft: PayRunDraft): AmountItem {
+    const fees = draft.fees_cents > 0 && `${formatMoney(draft.fees_cents, draft.currency)} in fees`;
     const deductions = draft.deductions_cents > 0 && `${formatMoney(draft.deductions_cents, draft.currency)} deducted`;
-    return { ...createStubItem(draft, 'Ready to issue'), subtitle: joinDetails(formatStubGames(draft), deductions) };
+    return { ...createStubItem(draft, 'Ready to issue'), subtitle: joinDetails(formatStubGames(draft), fees, deductions) };
 }
 
 /** The drafts that cannot be issued come first. */

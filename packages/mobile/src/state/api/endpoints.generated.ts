@@ -1995,6 +1995,7 @@ export type PayRunDraft = {
     official_name: string;
     organization_name: string;
     currency: string;
+    fees_cents: number;
     problem: StubProblem | null;
 };
 export type PayRun = {
