@@ -98,7 +98,7 @@ describe('inviting', () => {
         await openMember(league, invite.id);
         await pressControl('Withdraw invite');
         await pressControl('Withdraw');
-        expect(await screen.findByText('Removed')).toBeOnTheScreen();
+        expect(await screen.findByText('Inactive')).toBeOnTheScreen();
     });
 
     it('invites someone who declined again', async () => {
@@ -149,7 +149,7 @@ describe('a member’s detail', () => {
         await openMember(league);
         await pressControl('Revoke access');
         await pressControl('Revoke');
-        await screen.findByText('Removed');
+        await screen.findByText('Inactive');
         const game = await league.assigner.send<GameDetail>('GET', `/games/${id}`);
         expect(game.assignments).toMatchObject([{ status: 'unfilled' }]);
     });

@@ -21,7 +21,7 @@ async function closeOrganization(write: OrganizationWrite, userId: string): Prom
         .limit(1)
         .executeTakeFirst();
     if (otherMember) {
-        throw new ApiError('last_assigner', `You are the only assigner of ${name}. Appoint another one first.`, { org_id: orgId });
+        throw new ApiError('last_assigner', `You are the only assigner of ${name}. Invite another one first.`, { org_id: orgId });
     }
     const invites = await write.db
         .updateTable('memberships')

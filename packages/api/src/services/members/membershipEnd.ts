@@ -48,7 +48,7 @@ export async function endMembership(
 
 async function requireOtherAssigner(db: Database, membership: Membership): Promise<void> {
     if (!(await isLastAssigner(db, membership))) return;
-    throw new ApiError('last_assigner', 'An organization needs at least one assigner. Appoint another one first.', {
+    throw new ApiError('last_assigner', 'An organization needs at least one assigner. Invite another one first.', {
         org_id: membership.org_id,
     });
 }

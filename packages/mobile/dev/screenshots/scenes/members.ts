@@ -100,7 +100,7 @@ export const scenes: Scene[] = [
     ...createStateScenes(officials, '/memberships'),
     { name: 'officials-empty', account: createNewAssigner, path: '/officials' },
     { name: 'officials-invites', account, path: '/officials', interact: (page) => tapControl(page, /^Open invites/) },
-    { name: 'officials-none-removed', account, path: '/officials', interact: (page) => tapControl(page, /^Removed/) },
+    { name: 'officials-none-inactive', account, path: '/officials', interact: (page) => tapControl(page, /^Inactive/) },
     { name: 'officials-long-names', account: createAssignerWithLongNames, path: '/officials', isMain: true },
     { name: 'invite-member', account, path: '/invite-member', isMain: true },
     { name: 'invite-member-invalid', account, path: '/invite-member', interact: sendInvalidInvite },

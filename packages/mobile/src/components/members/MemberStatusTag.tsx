@@ -11,6 +11,6 @@ export function MemberStatusTag({ status }: { status: MembershipStatus }): React
         case 'declined':
             return <StatusChip status="declined" />;
         case 'revoked':
-            return <Tag label="Removed" tone="neutral" icon="cancel" />;
+            return <Tag label="Inactive" tone="neutral" icon="cancel" />;
     }
 }

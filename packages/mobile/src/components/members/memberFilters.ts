@@ -47,11 +47,11 @@ export const MEMBER_FILTERS: MemberFilter[] = [
         emptyMessage: 'Anyone who declines shows up here, and can be invited again.',
     },
     {
-        label: 'Removed',
+        label: 'Inactive',
         query: { status: 'revoked' },
         totalField: 'revoked_count',
-        emptyTitle: 'Nobody removed',
-        emptyMessage: 'Former members show up here, and can be invited again.',
+        emptyTitle: 'Nobody is inactive',
+        emptyMessage: 'Anyone who leaves or is removed shows up here, and can be invited again.',
     },
 ];
 

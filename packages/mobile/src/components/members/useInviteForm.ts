@@ -9,6 +9,8 @@ import { selectOfficialOrganizations, selectUser } from '../../state/session/mem
 import { showFieldErrors } from '../../utils/forms';
 import { getMemberName } from './memberText';
 
+const JOINED_MESSAGE = 'You are now an official too.';
+
 interface InviteValues {
     email: string;
     name: string;
@@ -43,7 +45,7 @@ export function useInviteForm(initialRole: MemberRole): InviteForm {
             form.setError('email', { message: `${getMemberName(membership)} is already an ${membership.role} here.` });
             return;
         }
-        closeForm(hasJoined ? 'You are now an official too.' : `${membership.invited_email} is invited.`);
+        closeForm(hasJoined ? JOINED_MESSAGE : `${membership.invited_email} is invited.`);
     }
 
     function saveValues(values: InviteValues): Promise<void> {
@@ -62,7 +64,8 @@ export function useInviteForm(initialRole: MemberRole): InviteForm {
     function addAsOfficial(email: string): Promise<void> {
         return save({
             request: () => sendInvite({ email, name: '', role: 'official' }),
-            onSuccess: () => showToast('You are now an official too.'),
+            // A half-typed invite keeps the form open.
+            onSuccess: () => (form.formState.isDirty ? showToast(JOINED_MESSAGE) : closeForm(JOINED_MESSAGE)),
         });
     }
 
