@@ -34,7 +34,10 @@ export class SmtpSink {
             },
             onData: async (stream, session, callback) => {
                 const recipients = session.envelope.rcptTo.map(({ address }) => address);
-                const mail = { ...(await PostalMime.parse(await buffer(stream))), recipients, isEncrypted: session.secure };
+                // The stream fails if the client is killed in the middle of the message.
+                const content = await buffer(stream).catch(() => null);
+                if (!content) return;
+                const mail = { ...(await PostalMime.parse(content)), recipients, isEncrypted: session.secure };
                 if (this.shouldHold(mail)) this.heldAcknowledgements.push(callback);
                 else {
                     this.mails.push(mail);
