@@ -38,15 +38,11 @@ async function saveScreenshots(page: Page, scene: Scene, outputDirectory: string
     async function saveVariant(variant: string): Promise<void> {
         await page.screenshot({ path: path.join(outputDirectory, `${scene.name}.${variant}.png`) });
     }
+    if (scene.isSmall) return saveVariant('small');
     await saveVariant('light');
     await page.emulateMedia({ colorScheme: 'dark' });
     await page.waitForTimeout(ANIMATION_DELAY_MS);
     await saveVariant('dark');
-    if (!scene.isMain) return;
-    await page.emulateMedia({ colorScheme: 'light' });
-    await page.setViewportSize(SMALL_VIEWPORT);
-    await page.waitForTimeout(ANIMATION_DELAY_MS);
-    await saveVariant('small');
 }
 
 /** Saves the scene's screenshots, and returns the errors that occurred in the browser. */
@@ -55,7 +51,7 @@ export async function captureScene(scene: Scene, { browser, server, appUrl, outp
     const localStorage: { name: string; value: string }[] = [{ name: STORAGE_KEYS.apiUrl, value: server.url }];
     if (scene.account) localStorage.push({ name: STORAGE_KEYS.session, value: JSON.stringify(context.api.session) });
     const page = await browser.newPage({
-        viewport: PHONE_VIEWPORT,
+        viewport: scene.isSmall ? SMALL_VIEWPORT : PHONE_VIEWPORT,
         locale: 'en-US',
         timezoneId: 'America/Los_Angeles',
         storageState: { cookies: [], origins: [{ origin: appUrl, localStorage }] },

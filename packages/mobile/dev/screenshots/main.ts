@@ -16,7 +16,10 @@ const CHROMIUM_FLAGS = ['--disable-gpu', '--disable-quic', '--disable-background
 async function loadScenes(group: string | undefined, namePattern: RegExp): Promise<Scene[]> {
     const fileNames = group ? [`${group}.ts`] : await readdir(SCENES_DIRECTORY);
     const modules: { scenes: Scene[] }[] = await Promise.all(fileNames.map((name) => import(path.join(SCENES_DIRECTORY, name))));
-    return modules.flatMap(({ scenes }) => scenes).filter(({ name }) => namePattern.test(name));
+    return modules
+        .flatMap(({ scenes }) => scenes)
+        .filter(({ name }) => namePattern.test(name))
+        .flatMap((scene) => (scene.isMain ? [scene, { ...scene, isSmall: true }] : [scene]));
 }
 
 function findChromium(): string {

@@ -24,6 +24,8 @@ export interface Scene {
     interact?: (page: Page, context: SceneContext) => Promise<unknown>;
     /** Also captured at 320 × 568. */
     isMain?: boolean;
+    /** Set on the second run of a main scene. An open sheet would not follow a resized viewport. */
+    isSmall?: boolean;
 }
 
 function matchApiPath({ server }: SceneContext, path: string): (url: URL) => boolean {

@@ -101,9 +101,7 @@ export const scenes: Scene[] = [
     createVariant(game, 'needs-completion', { path: findGamePath(({ needs_completion }) => needs_completion) }),
     createOwnScene('game-long-names', (gameId) => `/game/${gameId}`),
 
-    picker,
-    // An open sheet does not follow a resized viewport, so this scene starts small.
-    createVariant(picker, 'small', { setUp: (page) => page.setViewportSize({ width: 320, height: 568 }) }),
+    { ...picker, isMain: true },
     createVariant(picker, 'warning', {
         interact: async (page) => {
             await tapControl(page, 'Replace');

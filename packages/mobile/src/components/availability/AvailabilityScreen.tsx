@@ -21,7 +21,7 @@ export function AvailabilityScreen(): ReactElement {
     const header = (
         <TabHeader title="Availability">
             <AppText variant="secondary" color="onHeaderSecondary" maxFontSizeMultiplier={1.3}>
-                Tap a day you can’t work. Tap again to free it.
+                Tap a day to block it, and again to free it.
             </AppText>
         </TabHeader>
     );

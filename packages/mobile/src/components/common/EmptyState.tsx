@@ -26,7 +26,7 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
                 {title}
             </AppText>
             {message ? (
-                <AppText color="secondaryText" style={layout.centeredText}>
+                <AppText color="secondaryText" style={[layout.centeredText, styles.message]}>
                     {message}
                 </AppText>
             ) : null}
@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
         paddingVertical: 48,
         paddingHorizontal: spacing.sm,
     },
+    message: { maxWidth: 300 },
     action: { minWidth: 200, marginTop: spacing.sm },
     iconCircle: {
         width: 96,

@@ -18,6 +18,9 @@ interface NoticeProps {
     action?: Action;
 }
 
+// A faint border sets the palest tints apart from the screen's background.
+const BORDER_ALPHA = '1f';
+
 const DEFAULT_ICONS: Record<Tone, IconName> = {
     neutral: 'information-outline',
     info: 'information-outline',
@@ -31,7 +34,10 @@ export function Notice({ message, tone = 'neutral', icon = DEFAULT_ICONS[tone], 
     const { colors } = useAppTheme();
     const { tint, text } = COLORS_BY_TONE[tone];
     return (
-        <View style={[styles.notice, { backgroundColor: colors[tint] }]} aria-live="polite">
+        <View
+            style={[styles.notice, { backgroundColor: colors[tint], borderColor: `${colors[text]}${BORDER_ALPHA}` }]}
+            aria-live="polite"
+        >
             <Icon name={icon} color={text} />
             <AppText
                 variant="secondaryMedium"
@@ -53,7 +59,14 @@ export function Notice({ message, tone = 'neutral', icon = DEFAULT_ICONS[tone], 
 }
 
 const styles = StyleSheet.create({
-    notice: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: spacing.md, borderRadius: radius.control },
+    notice: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 10,
+        paddingHorizontal: spacing.md,
+        borderWidth: 1,
+        borderRadius: radius.control,
+    },
     message: { paddingVertical: spacing.md },
     action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -29,7 +29,17 @@ export interface SheetProps {
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-    return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.55} accessibilityLabel="Close" />;
+    const { colors } = useAppTheme();
+    return (
+        <BottomSheetBackdrop
+            {...props}
+            style={[props.style, { backgroundColor: colors.backdrop }]}
+            appearsOnIndex={0}
+            disappearsOnIndex={-1}
+            opacity={1}
+            accessibilityLabel="Close"
+        />
+    );
 }
 
 // The default background and handle are announced as adjustable controls, ahead of the sheet's title.
