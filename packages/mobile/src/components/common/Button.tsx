@@ -44,7 +44,8 @@ export function Button({
             buttonColor={fill && colors[fill]}
             disabled={disabled}
             loading={loading}
-            onPress={() => !loading && onPress()}
+            // Without a handler the button keeps its colors, and screen readers announce it as disabled.
+            onPress={loading ? undefined : () => onPress()}
             accessibilityLabel={accessibilityLabel}
             maxFontSizeMultiplier={1.4}
             style={styles.button}
